@@ -1,0 +1,52 @@
+// These ship as ES modules or untranspiled React Native source.
+const TRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@gorhom',
+  '@reduxjs',
+  '@noble',
+  'react-redux',
+  'reanimated-color-picker',
+  'immer',
+  'rbush',
+  'quickselect',
+  'fractional-indexing',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/bench'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
+  setupFiles: ['<rootDir>/testing/phoneSetup.js'],
+  resolver: '<rootDir>/testing/phoneResolver.js',
+  testMatch: ['<rootDir>/{app,modules,canvas,components,hooks,services}/**/__tests__/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'engine',
+      testEnvironment: 'node',
+      setupFiles: ['<rootDir>/testing/seed.js'],
+      testMatch: ['<rootDir>/{engine,constants,locales}/**/__tests__/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,14 @@
+/* global jest */
+require('./seed');
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
+
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
