@@ -1,0 +1,9 @@
+export { default as bin } from './bin.json';
+export { default as common } from './common.json';
+export { default as editor } from './editor.json';
+export { default as eraser } from './eraser.json';
+export { default as library } from './library.json';
+export { default as notebook } from './notebook.json';
+export { default as pages } from './pages.json';
+export { default as pens } from './pens.json';
+export { default as settings } from './settings.json';

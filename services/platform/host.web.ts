@@ -1,0 +1,36 @@
+import type { Host } from './types';
+
+const LOCK = 'notebook-storage';
+/** After a reload, the page that is leaving holds the lock for a moment longer. */
+const BUSY_AFTER_MS = 600;
+
+export const host: Host = {
+  prepare() {
+    if (!__DEV__) addEventListener('online', registerOfflineCache);
+    if (!__DEV__) registerOfflineCache();
+  },
+  claimStorage: (onBusy, beforeLeaving) =>
+    new Promise((resolve, reject) => {
+      if (!isSecureContext)
+        throw new Error('The app needs HTTPS, or localhost, to store notebooks in a browser');
+      const channel = new BroadcastChannel(LOCK);
+      const busy = setTimeout(() => onBusy(() => channel.postMessage('take over')), BUSY_AFTER_MS);
+      const holdUntilUnload = (): Promise<never> => {
+        clearTimeout(busy);
+        // Only unloading closes the database worker's file handles.
+        channel.onmessage = async () => (await beforeLeaving()) && location.reload();
+        resolve();
+        return new Promise(() => {});
+      };
+      navigator.locks.request(LOCK, holdUntilUnload).catch(reject);
+    }),
+  keepStorage: () => navigator.storage.persist(),
+  guardExit(hasUnsavedWork) {
+    addEventListener('beforeunload', (event) => hasUnsavedWork() && event.preventDefault());
+  },
+};
+
+function registerOfflineCache(): void {
+  // This fails with no network, and is tried again when there is one.
+  navigator.serviceWorker?.register('/sw.js').catch(() => {});
+}

@@ -1,0 +1,13 @@
+export interface Host {
+  /** Work to do once, before the first screen. */
+  prepare(): void;
+  /**
+   * Resolves once this window alone may open the database. `onBusy` is called if another window has it, with a way to
+   * ask for it. `beforeLeaving` is awaited when this window is asked in turn, and says whether it may give way.
+   */
+  claimStorage(onBusy: (takeOver: () => void) => void, beforeLeaving: () => Promise<boolean>): Promise<void>;
+  /** Asks the system never to clear the app's data by itself, and says whether it agreed. */
+  keepStorage(): Promise<boolean>;
+  /** Has the system ask before closing the app while `hasUnsavedWork` holds, where it can. */
+  guardExit(hasUnsavedWork: () => boolean): void;
+}

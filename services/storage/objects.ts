@@ -1,0 +1,113 @@
+import type { SQLiteBindValue } from 'expo-sqlite';
+
+import type { ObjectRef } from '@/engine/document/change';
+import { idFromBytes, idToBytes, type Id } from '@/engine/model/ids';
+import { payloadToJson } from '@/engine/objects/json';
+import type { Body, ReferenceType } from '@/engine/objects/kind';
+import { referencesOf } from '@/engine/objects/operations';
+import { KIND_NAMES, kindOf, type CanvasObject } from '@/engine/objects/registry';
+
+import { query, runForRows, type Database } from './database';
+
+/** The row key of each page, by its id. */
+export type PageKeys = ReadonlyMap<Id, number>;
+
+interface ObjectRow {
+  id: Uint8Array;
+  kind: number;
+  z: number;
+  locked: number;
+  updated_at: number;
+  author_id: string | null;
+  body: Uint8Array | string;
+}
+
+function encodeBody(object: CanvasObject): Uint8Array | string {
+  const { x, y, w, h, rotation } = object;
+  return (
+    kindOf(object).packing?.pack(object) ??
+    JSON.stringify({ x, y, w, h, rotation, payload: payloadToJson(object) })
+  );
+}
+
+function decodeBody(kindName: CanvasObject['kind'], body: ObjectRow['body']): Body<unknown> {
+  const { packing, schema } = kindOf({ kind: kindName });
+  if (packing) return packing.unpack(body as Uint8Array);
+  const json = JSON.parse(body as string) as Body<unknown>;
+  return { ...json, payload: schema.parse(json.payload) };
+}
+
+function objectFromRow(row: ObjectRow, pageId: Id): CanvasObject {
+  const kind = KIND_NAMES[row.kind] as CanvasObject['kind'];
+  return {
+    ...decodeBody(kind, row.body),
+    id: idFromBytes(row.id),
+    pageId,
+    kind,
+    z: row.z,
+    locked: row.locked === 1,
+    updatedAt: row.updated_at,
+    authorId: row.author_id ?? undefined,
+  } as CanvasObject;
+}
+
+export async function readObjects(notebookId: Id, pageId: Id): Promise<CanvasObject[]> {
+  const rows = await query((database) =>
+    database.getAllAsync<ObjectRow>(
+      `SELECT id, kind, z, locked, updated_at, author_id, body FROM objects
+       WHERE page_key = (SELECT key FROM pages WHERE notebook_id = ? AND id = ?)`,
+      [notebookId, pageId],
+    ),
+  );
+  return rows.map((row) => objectFromRow(row, pageId));
+}
+
+/** The assets or fonts that objects on a notebook's pages name, without reading those objects. */
+export async function readReferences(notebookId: Id, type: ReferenceType): Promise<Id[]> {
+  const rows = await query((database) =>
+    database.getAllAsync<{ target_id: Id }>(
+      `SELECT DISTINCT target_id FROM object_references JOIN pages ON key = page_key
+       WHERE notebook_id = ? AND deleted_at IS NULL AND type = ?`,
+      [notebookId, type],
+    ),
+  );
+  return rows.map((row) => row.target_id);
+}
+
+const rowKey = (keys: PageKeys, { pageId, id }: ObjectRef): SQLiteBindValue[] => [
+  keys.get(pageId) ?? null,
+  idToBytes(id),
+];
+
+export async function putObjects(
+  database: Database,
+  keys: PageKeys,
+  objects: readonly CanvasObject[],
+): Promise<void> {
+  const rows = objects.map((object) => [
+    ...rowKey(keys, object),
+    KIND_NAMES.indexOf(object.kind),
+    object.z,
+    Number(object.locked),
+    object.updatedAt,
+    object.authorId ?? null,
+    encodeBody(object),
+  ]);
+  // Replacing a row also drops its references, through their foreign key.
+  await runForRows(database, rows, (values) => `INSERT OR REPLACE INTO objects ${values}`);
+  const references = objects.flatMap((object) =>
+    referencesOf(object).map(({ type, id }) => [...rowKey(keys, object), type, id]),
+  );
+  await runForRows(database, references, (values) => `INSERT OR IGNORE INTO object_references ${values}`);
+}
+
+export const deleteObjects = (
+  database: Database,
+  keys: PageKeys,
+  objects: readonly ObjectRef[],
+): Promise<void> =>
+  runForRows(
+    database,
+    objects.map((object) => rowKey(keys, object)),
+    (values) => `DELETE FROM objects WHERE (page_key, id) IN (SELECT * FROM (${values}))`,
+  );
