@@ -2,6 +2,7 @@ export const TITLE_MAX_LENGTH = 80;
 export const BIN_DAYS = 30;
 export const UNDO_STEPS = 500;
 export const ZOOM_RANGE = { min: 0.25, max: 8 } as const;
+export const ZOOM_STEP = 1.25;
 export const PEN_WIDTH_RANGE = { min: 0.5, max: 20 } as const;
 
 /** Far beyond the largest page that PDF allows (14,400 pt), and still exact to 0.01 pt in a 32-bit float. */

@@ -20,6 +20,5 @@ export const COVER_COLORS = [
   '#F59E0B',
   '#EF4444',
   '#EC4899',
-  '#8B5CF6',
   '#475569',
 ] as const;
