@@ -1,0 +1,85 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { MOTION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { Watched } from '@/engine/events';
+import { useTabBarClearance } from '@/hooks/useTabBarClearance';
+import { themedStyles } from '@/hooks/useTheme';
+import { useWatched } from '@/hooks/useWatched';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { currentNotice } from './notices';
+import { Row } from './Row';
+import { Typography } from './Typography';
+
+// A sheet is a window of its own and covers the app's bar, so each has one, and only the newest shows the notice.
+const bars = new Watched<readonly string[]>([]);
+const dismiss = (): void => currentNotice.set(undefined);
+
+export function NoticeBar({ atTop = false }: { readonly atTop?: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const id = useId();
+  const clearance = useTabBarClearance();
+  const isNewest = useWatched(bars).at(-1) === id;
+  const notice = useWatched(currentNotice);
+
+  useEffect(() => {
+    bars.set([...bars.get(), id]);
+    return () => bars.set(bars.get().filter((other) => other !== id));
+  }, [id]);
+  useEffect(() => {
+    if (!notice || !isNewest) return undefined;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    const timer = notice.isError ? undefined : setTimeout(dismiss, MOTION.noticeMs);
+    return () => clearTimeout(timer);
+  }, [notice, isNewest]);
+
+  if (!notice || !isNewest) return null;
+  const { message, isError, action } = notice;
+  return (
+    <View style={[styles.place, atTop ? { top: SIZE.bar } : { bottom: clearance + SPACE.huge }]}>
+      <Row role="alert" style={styles.bar}>
+        {isError && <Icon glyph="alert-circle" tone="danger" />}
+        <Typography variant="label" style={styles.message}>
+          {message}
+        </Typography>
+        {action && (
+          <Button
+            variant="quiet"
+            label={action.label}
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton glyph="x" label={t('common.dismiss')} onPress={dismiss} />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  place: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    maxWidth: '100%',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+    boxShadow: palette.floatingShadow,
+  },
+  message: { flexShrink: 1, maxWidth: SIZE.sheetWidth, paddingVertical: SPACE.md },
+}));

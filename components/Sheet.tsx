@@ -1,0 +1,126 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { IconButton } from './IconButton';
+import { NoticeBar } from './NoticeBar';
+import { Row } from './Row';
+import { TRANSITION } from './transition';
+import { Typography } from './Typography';
+
+export interface Closable {
+  readonly onClose: () => void;
+}
+
+interface Props extends Closable {
+  readonly title: string;
+  /** A tall sheet of fixed height, for children that are a list which scrolls by itself. */
+  readonly tall?: boolean;
+  readonly children: ReactNode;
+}
+
+const TALL = ['85%'];
+
+/** A bottom sheet, open for as long as it is rendered. The Modal gives it focus, Escape and Android's back button. */
+export function Sheet({ title, tall = false, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = { paddingBottom: insets.bottom + SPACE.lg };
+  const header = (
+    <Row>
+      <Typography variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+        {title}
+      </Typography>
+      <IconButton glyph="x" label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <View style={styles.column}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableContentPanningGesture={false}
+              enableDynamicSizing={!tall}
+              snapPoints={tall ? TALL : undefined}
+              topInset={insets.top + SPACE.huge}
+              animationConfigs={TRANSITION}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              onClose={onClose}
+            >
+              {tall ? (
+                <View style={[styles.content, styles.fill, padding]}>
+                  {header}
+                  {children}
+                </View>
+              ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View style={[styles.content, padding]}>
+                    {header}
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              )}
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+        <NoticeBar atTop />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+// The library's own handle and background present themselves to screen readers as sliders.
+function Background(): ReactElement {
+  return <View style={useStyles().background} />;
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZE.sheetWidth,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  fill: { flex: 1 },
+  background: {
+    ...StyleSheet.absoluteFill,
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    backgroundColor: palette.surface,
+  },
+  grip: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, alignItems: 'center' },
+  handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: palette.strongLine },
+  content: { paddingHorizontal: SPACE.xl, gap: SPACE.md },
+}));

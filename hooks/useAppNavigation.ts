@@ -1,0 +1,18 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewNotebook: undefined;
+  /** With `pageId` it opens on that page, and otherwise where the notebook was left. */
+  Editor: { notebookId: string; pageId?: string };
+  Bin: undefined;
+};
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>
+  useNavigation<NativeStackNavigationProp<Routes>>();
