@@ -1,0 +1,5 @@
+/** Metro gives a bundled file as a handle for `expo-asset`. */
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,29 @@
+import type { PageContent } from '@/engine/document/PageContent';
+import { drawingBounds } from '@/engine/drawing/bounds';
+import type { DrawOp } from '@/engine/drawing/ops';
+import { overlaps, type Rect } from '@/engine/geometry/rect';
+import type { Notebook } from '@/engine/model/notebook';
+import type { Page } from '@/engine/model/page';
+import { drawingOf } from '@/engine/objects/operations';
+import type { CanvasObject } from '@/engine/objects/registry';
+import { backdropOf } from '@/engine/paper/backdrop';
+
+/** Drawings from the bottom up. Each is worked out only when its turn comes. */
+export type Drawings = Iterable<readonly DrawOp[]>;
+
+export function* objectDrawings(objects: readonly CanvasObject[], page: Page): Drawings {
+  for (const object of objects) yield drawingOf(object, page);
+}
+
+export function* backdropDrawings(page: Page, notebook: Notebook, rect: Rect): Drawings {
+  for (const op of backdropOf(page, notebook)) {
+    const bounds = drawingBounds([op]);
+    if (bounds && overlaps(bounds, rect)) yield [op];
+  }
+}
+
+/** All that a part of a page shows. */
+export function* pageDrawings(page: Page, notebook: Notebook, content: PageContent, rect: Rect): Drawings {
+  yield* backdropDrawings(page, notebook, rect);
+  yield* objectDrawings(content.within(rect), page);
+}

@@ -1,0 +1,41 @@
+import type { DrawOp, GroupOp } from '@/engine/drawing/ops';
+import { invert, mapRect, scaleOf } from '@/engine/geometry/matrix';
+
+import type { OpPainter, PaintTarget } from './painter';
+import { pathPainter } from './pathPainter';
+import { toSkMatrix } from './skiaValues';
+
+const inside = ({ matrix }: GroupOp, { canvas, rect, scale }: PaintTarget): PaintTarget => ({
+  canvas,
+  rect: mapRect(invert(matrix), rect),
+  scale: scale * scaleOf(matrix),
+});
+
+const groupPainter: OpPainter<GroupOp> = {
+  missing: (op, target) => missingFor(op.ops, inside(op, target)),
+  draw(op, target) {
+    target.canvas.save();
+    target.canvas.concat(toSkMatrix(op.matrix));
+    paintOps(op.ops, inside(op, target));
+    target.canvas.restore();
+  },
+};
+
+const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
+  fill: pathPainter,
+  line: pathPainter,
+  group: groupPainter,
+};
+
+const painterOf = (op: DrawOp): OpPainter<DrawOp> | undefined =>
+  PAINTERS[op.type] as OpPainter<DrawOp> | undefined;
+
+export function paintOps(ops: readonly DrawOp[], target: PaintTarget): void {
+  for (const op of ops) painterOf(op)?.draw(op, target);
+}
+
+/** A promise, which never rejects, while something that the ops need is loading. */
+export function missingFor(ops: readonly DrawOp[], target: PaintTarget): Promise<unknown> | undefined {
+  const loads = ops.flatMap((op) => painterOf(op)?.missing?.(op, target) ?? []);
+  return loads.length ? Promise.allSettled(loads) : undefined;
+}
