@@ -1,1 +1,16 @@
-export {};
+export { EditorContext, useActiveTool, useEditor, type Editor } from './editorContext';
+export type { EditorFeature, SheetEntry, ToolEntry } from './feature';
+export {
+  acquireNotebook,
+  forgetNotebook,
+  hasUnsavedWork,
+  notebookReplaced,
+  relabel,
+  saveAll,
+  withNotebook,
+  type OpenNotebook,
+} from './openNotebooks';
+export { SaveWarning } from './SaveWarning';
+export { selectChosenTool, selectPreviousTool, toolChosen, toolSlice, toolsReset } from './toolSlice';
+export { travel } from './travel';
+export { useCurrentPage } from './useCurrentPage';

@@ -1,0 +1,22 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { lazy, Suspense, type ReactElement } from 'react';
+
+import { loadSkia } from '@/canvas/loadSkia';
+import { host } from '@/services/platform/host';
+
+host.prepare();
+void preventAutoHideAsync();
+
+// On the web, Skia's modules read the loaded engine as they are imported, so the app is imported after it.
+const Root = lazy(async () => {
+  await loadSkia();
+  return { default: (await import('./Root')).Root };
+});
+
+export function Launcher(): ReactElement {
+  return (
+    <Suspense>
+      <Root />
+    </Suspense>
+  );
+}

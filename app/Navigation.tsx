@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Routes, TabRoutes } from '@/hooks/useAppNavigation';
+import { usePalette, useScheme } from '@/hooks/useTheme';
+import { Bin, NewNotebookForm } from '@/modules/library';
+
+import { EditorScreen } from './screens/EditorScreen';
+import { LibraryScreen } from './screens/LibraryScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const LINKING: LinkingOptions<Routes> = {
+  prefixes: [createURL('/')],
+  config: {
+    // Puts the Library under a screen that is opened by its address, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Library: '',
+          Settings: 'settings',
+        },
+      },
+      NewNotebook: 'new',
+      Editor: 'notebook/:notebookId',
+      Bin: 'bin',
+    },
+  },
+};
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: usePalette().ground } };
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewNotebook" component={NewNotebookForm} />
+        {/* A stroke that starts at the screen's edge must not swipe the Editor away. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Bin" component={Bin} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

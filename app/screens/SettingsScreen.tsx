@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { AppearancePanel } from '@/modules/preferences';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen overline={t('settings.overline')} title={t('settings.title')}>
+      <AppearancePanel />
+    </Screen>
+  );
+}

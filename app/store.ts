@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+
+import { librarySlice } from '@/modules/library';
+import { toolSlice } from '@/modules/notebook';
+import { preferencesSlice } from '@/modules/preferences';
+
+const REMEMBERED = [
+  // These survive a restart. A field that a stored copy lacks takes its default.
+  preferencesSlice,
+] as const;
+
+const reducer = combineSlices(
+  // These start afresh.
+  librarySlice,
+  toolSlice,
+  ...REMEMBERED,
+);
+
+export const store = configureStore({
+  reducer: persistReducer<ReturnType<typeof reducer>>(
+    {
+      key: 'settings',
+      storage: AsyncStorage,
+      whitelist: REMEMBERED.map(({ reducerPath }) => reducerPath),
+      stateReconciler: autoMergeLevel2,
+      // By default a slow read is given up on, and the defaults are then saved over the user's settings.
+      timeout: 0,
+    },
+    reducer,
+  ),
+  // redux-persist's own actions carry functions.
+  middleware: (defaults) => defaults({ serializableCheck: false }),
+});
+
+export const persistor = persistStore(store);

@@ -1,0 +1,2 @@
+export { ColorField } from './ColorField';
+export { Swatch } from './Swatch';

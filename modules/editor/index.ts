@@ -1,0 +1,1 @@
+export { NotebookEditor } from './NotebookEditor';

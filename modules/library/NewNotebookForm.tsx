@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '@/components/Button';
+import { Labeled } from '@/components/Labeled';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { COVER_COLORS } from '@/constants/paper';
+import { newNotebook } from '@/engine/library/newNotebook';
+import { PAGE_SIZES, type PageSize } from '@/engine/model/notebook';
+import { pageDimensions, type Paper } from '@/engine/model/page';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { PaperChoice } from '@/modules/pages';
+import { storeNotebook } from '@/services/storage/storeNotebook';
+
+import { checkedLabel, LabelFields, type NotebookLabel } from './LabelFields';
+import { librarySlice } from './librarySlice';
+import { reportFailure } from './notebookActions';
+
+export function NewNotebookForm(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
+  const count = useSelector(librarySlice.selectors.selectLibrary).notebooks?.length ?? 0;
+  const [label, setLabel] = useState<NotebookLabel>({
+    title: '',
+    coverColor: COVER_COLORS[count % COVER_COLORS.length],
+  });
+  const [paper, setPaper] = useState<Paper>('lined');
+  const [pageSize, setPageSize] = useState<PageSize>(isTablet ? 'a4' : 'phone');
+  const [landscape, setLandscape] = useState(false);
+  const [status, setStatus] = useState<'editing' | 'refused' | 'creating'>('editing');
+
+  const create = (): void => {
+    if (status === 'creating') return;
+    const checked = checkedLabel(label);
+    setStatus(checked ? 'creating' : 'refused');
+    if (!checked) return;
+    const pages = [{ ...pageDimensions(pageSize, landscape), paper }];
+    const contents = newNotebook({ ...checked, paperDefault: paper, pageSize }, pages);
+    storeNotebook(contents).then(
+      () => navigation.replace('Editor', { notebookId: contents.notebook.id }),
+      (error: unknown) => {
+        setStatus('editing');
+        reportFailure(error);
+      },
+    );
+  };
+
+  return (
+    <Screen
+      overline={t('library.title')}
+      title={t('library.new')}
+      onBack={navigation.goBack}
+      footer={
+        <Button variant="primary" label={t('library.create')} busy={status === 'creating'} onPress={create} />
+      }
+    >
+      <LabelFields value={label} submitted={status === 'refused'} onChange={setLabel} onSubmit={create} />
+      <Labeled label={t('pages.paper')}>
+        <PaperChoice value={paper} onChange={setPaper} />
+      </Labeled>
+      <Labeled label={t('library.size')}>
+        <SegmentedControl
+          label={t('library.size')}
+          choices={PAGE_SIZES.map((value) => ({ value, label: t(`library.sizes.${value}`) }))}
+          value={pageSize}
+          onChange={setPageSize}
+        />
+        <SegmentedControl
+          label={t('library.orientation')}
+          choices={[
+            { value: false, label: t('library.upright') },
+            { value: true, label: t('library.landscape') },
+          ]}
+          value={landscape}
+          onChange={setLandscape}
+        />
+      </Labeled>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Typography } from '@/components/Typography';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTabBarClearance } from '@/hooks/useTabBarClearance';
+import { themedStyles } from '@/hooks/useTheme';
+import type { StoredNotebook } from '@/services/storage/notebooks';
+
+import { NotebookCard } from './NotebookCard';
+import { NotebookMenu } from './NotebookMenu';
+
+const CARD_WIDTH = 190;
+const NEW_TILE = 'new';
+
+type ShelfItem = StoredNotebook | typeof NEW_TILE;
+
+interface Props {
+  readonly notebooks: readonly StoredNotebook[];
+  readonly view: 'grid' | 'list';
+  readonly header: ReactElement;
+  readonly empty: ReactElement;
+}
+
+export function NotebookShelf({ notebooks, view, header, empty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const clearance = useTabBarClearance();
+  const width = Math.min(useWindowDimensions().width, SIZE.contentWidth);
+  const [menuFor, setMenuFor] = useState<StoredNotebook>();
+  const columns = view === 'grid' ? Math.max(2, Math.floor(width / CARD_WIDTH)) : 1;
+  const items: readonly ShelfItem[] =
+    view === 'grid' && notebooks.length ? [...notebooks, NEW_TILE] : notebooks;
+
+  const renderItem = ({ item }: { item: ShelfItem }): ReactElement =>
+    item === NEW_TILE ? (
+      <Tappable
+        aria-label={t('library.start')}
+        style={styles.newTile}
+        onPress={() => navigation.navigate('NewNotebook')}
+      >
+        <Icon glyph="plus" tone="accentText" size={SPACE.xxl} />
+        <Typography variant="label" tone="accentText">
+          {t('library.start')}
+        </Typography>
+      </Tappable>
+    ) : (
+      <NotebookCard
+        notebook={item}
+        view={view}
+        onOpen={() => navigation.navigate('Editor', { notebookId: item.id })}
+        onMenu={() => setMenuFor(item)}
+      />
+    );
+  return (
+    <View style={styles.shelf}>
+      <FlashList
+        data={items}
+        numColumns={columns}
+        renderItem={renderItem}
+        keyExtractor={(item) => (item === NEW_TILE ? item : item.id)}
+        getItemType={(item) => (item === NEW_TILE ? item : view)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: clearance }}
+        ListHeaderComponent={<View style={styles.inset}>{header}</View>}
+        ListEmptyComponent={<View style={styles.inset}>{empty}</View>}
+      />
+      {menuFor && <NotebookMenu notebook={menuFor} onClose={() => setMenuFor(undefined)} />}
+    </View>
+  );
+}
+
+const GUTTER = SPACE.sm - 2;
+
+const useStyles = themedStyles((palette) => ({
+  shelf: { flex: 1, marginHorizontal: -GUTTER },
+  inset: { padding: GUTTER, gap: SPACE.md },
+  newTile: {
+    flexGrow: 1,
+    minHeight: 176,
+    margin: GUTTER,
+    gap: SPACE.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: palette.strongLine,
+  },
+}));

@@ -1,0 +1,4 @@
+export { Bin } from './Bin';
+export { Library } from './Library';
+export { librarySlice } from './librarySlice';
+export { NewNotebookForm } from './NewNotebookForm';

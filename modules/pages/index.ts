@@ -1,0 +1,16 @@
+import { useCurrentPage, type EditorFeature } from '@/modules/notebook';
+
+import { EndOfPages } from './EndOfPages';
+import { PaperSheet } from './PaperSheet';
+
+export { PageRail, PageStripButton } from './PageRail';
+export { PaperChoice } from './PaperChoice';
+
+const useHasPaper = (): boolean => !useCurrentPage()?.page.pdfPageNo;
+
+export const pagesFeature: EditorFeature = {
+  menu: [
+    { id: 'paper', glyph: 'grid', label: 'pages.changePaper', Sheet: PaperSheet, useIsShown: useHasPaper },
+  ],
+  Overlay: EndOfPages,
+};

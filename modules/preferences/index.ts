@@ -1,0 +1,2 @@
+export { AppearancePanel } from './AppearancePanel';
+export { preferencesChanged, preferencesSlice, selectPreferences } from './preferencesSlice';

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Scheme } from '@/constants/theme';
+import type { SortKey } from '@/engine/library/arrange';
+
+export interface Preferences {
+  theme: Scheme | 'system';
+  libraryView: 'grid' | 'list';
+  sortKey: SortKey;
+}
+
+const initialState: Preferences = { theme: 'system', libraryView: 'grid', sortKey: 'edited' };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+  selectors: { selectPreferences: (state) => state },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
+export const { selectPreferences } = preferencesSlice.selectors;
