@@ -1,0 +1,66 @@
+import { generateKeyBetween } from 'fractional-indexing';
+import { z } from 'zod';
+
+import { COORDINATE_MAX } from '@/constants/limits';
+import { PAPER_TONES } from '@/constants/paper';
+
+import type { Edit } from '../document/change';
+import { PAPERS, TEMPLATE_KINDS, type PaperColor } from '../model/page';
+import { objectFromJson, objectToJson } from '../objects/json';
+import { idSchema } from './fields';
+
+function isOrderKey(key: string): boolean {
+  try {
+    return generateKeyBetween(key, null) > key;
+  } catch {
+    return false;
+  }
+}
+
+const sizeSchema = z.number().min(1).max(COORDINATE_MAX);
+
+const pageSchema = z
+  .object({
+    id: idSchema,
+    order: z
+      .string()
+      .regex(/^[0-9a-z]{1,1000}$/i)
+      .refine(isOrderKey, 'Must be a fractional index'),
+    width: sizeSchema,
+    height: sizeSchema,
+    paper: z.enum(PAPERS),
+    paperColor: z.enum(Object.keys(PAPER_TONES) as PaperColor[]),
+    spacing: sizeSchema,
+    templateKind: z.enum(TEMPLATE_KINDS).optional(),
+    templateDate: z.iso.date().optional(),
+    pdfPageNo: z.int().positive().optional(),
+    updatedAt: z.number(),
+  })
+  // A template's own settings pass through.
+  .catchall(z.union([z.string().max(200), z.number(), z.boolean()]).optional());
+
+const refSchema = z.object({ id: idSchema, pageId: idSchema });
+
+const objectSchema = refSchema.loose().transform((json, context) => {
+  try {
+    return objectFromJson(json);
+  } catch {
+    context.addIssue('Must be a whole object');
+    return z.NEVER;
+  }
+});
+
+/** Reads what `editToJson` wrote. */
+export const editSchema = z.object({
+  put: z.array(objectSchema).default([]),
+  delete: z.array(refSchema).default([]),
+  putPages: z.array(pageSchema).default([]),
+  deletePages: z.array(idSchema).default([]),
+});
+
+export const editToJson = (edit: Edit): Record<keyof Edit, unknown> => ({
+  put: edit.put?.map(objectToJson),
+  delete: edit.delete?.map(({ id, pageId }) => ({ id, pageId })),
+  putPages: edit.putPages,
+  deletePages: edit.deletePages,
+});
