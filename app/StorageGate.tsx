@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { hasUnsavedWork, saveAll } from '@/modules/notebook';
 import { host } from '@/services/platform/host';
 import { query } from '@/services/storage/database';
+import { readFonts } from '@/services/storage/fonts';
 import { sweepStorage } from '@/services/storage/sweep';
 
 type Status = 'opening' | 'open' | { readonly takeOver: () => void } | { readonly failure: string };
@@ -18,6 +19,7 @@ async function openStorage(onBusy: (takeOver: () => void) => void): Promise<void
   await query(async () => {});
   // Tidying can wait for the next start, and a full disk must not keep the user from their notebooks.
   await sweepStorage().catch(() => {});
+  await readFonts();
   host.guardExit(hasUnsavedWork);
 }
 

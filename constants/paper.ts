@@ -11,6 +11,8 @@ export const PAPER_TONES = {
   dark: { paper: '#1F2024', rule: '#3F424B', accent: '#7A4A4F', ink: '#F4F4F5' },
 } as const;
 
+export const PAPER_COLORS = ['white', 'cream', 'dark'] as const;
+
 export const RULING_SPACING = { min: 12, default: 22, max: 48 } as const;
 
 export const COVER_COLORS = [

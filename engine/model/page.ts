@@ -1,6 +1,6 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
-import { PAGE_DIMENSIONS, RULING_SPACING, type PAPER_TONES } from '@/constants/paper';
+import { PAGE_DIMENSIONS, RULING_SPACING, type PAPER_COLORS } from '@/constants/paper';
 
 import { rectAt, type Rect } from '../geometry/rect';
 import { newId, type Id } from './ids';
@@ -9,7 +9,7 @@ import type { PageSize } from './notebook';
 export const PAPERS = ['blank', 'lined', 'grid', 'dotted', 'cornell'] as const;
 export type Paper = (typeof PAPERS)[number];
 
-export type PaperColor = keyof typeof PAPER_TONES;
+export type PaperColor = (typeof PAPER_COLORS)[number];
 
 export const TEMPLATE_KINDS = ['daily', 'weekly', 'monthly', 'calendar', 'journal', 'list'] as const;
 export type TemplateKind = (typeof TEMPLATE_KINDS)[number];

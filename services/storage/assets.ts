@@ -52,7 +52,7 @@ export async function storeAsset(
       hash,
     ]),
   );
-  return { ...details, id, bytes, hash };
+  return existingAsset(id);
 }
 
 export const readAssetBytes = async (id: Id): Promise<Uint8Array> =>

@@ -60,7 +60,12 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE fonts (
     id TEXT PRIMARY KEY,
     family TEXT NOT NULL,
-    asset_id TEXT NOT NULL
+    asset_id TEXT NOT NULL,
+    face_index INTEGER NOT NULL,
+    style_name TEXT NOT NULL,
+    weight INTEGER NOT NULL,
+    italic INTEGER NOT NULL,
+    removed INTEGER NOT NULL DEFAULT 0
   );
   `,
 ];

@@ -3,7 +3,7 @@ import type { SQLiteBindValue } from 'expo-sqlite';
 import type { ObjectRef } from '@/engine/document/change';
 import { idFromBytes, idToBytes, type Id } from '@/engine/model/ids';
 import { payloadToJson } from '@/engine/objects/json';
-import type { Body, ReferenceType } from '@/engine/objects/kind';
+import type { Body } from '@/engine/objects/kind';
 import { referencesOf } from '@/engine/objects/operations';
 import { KIND_NAMES, kindOf, type CanvasObject } from '@/engine/objects/registry';
 
@@ -60,18 +60,6 @@ export async function readObjects(notebookId: Id, pageId: Id): Promise<CanvasObj
     ),
   );
   return rows.map((row) => objectFromRow(row, pageId));
-}
-
-/** The assets or fonts that objects on a notebook's pages name, without reading those objects. */
-export async function readReferences(notebookId: Id, type: ReferenceType): Promise<Id[]> {
-  const rows = await query((database) =>
-    database.getAllAsync<{ target_id: Id }>(
-      `SELECT DISTINCT target_id FROM object_references JOIN pages ON key = page_key
-       WHERE notebook_id = ? AND deleted_at IS NULL AND type = ?`,
-      [notebookId, type],
-    ),
-  );
-  return rows.map((row) => row.target_id);
 }
 
 const rowKey = (keys: PageKeys, { pageId, id }: ObjectRef): SQLiteBindValue[] => [

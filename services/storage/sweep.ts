@@ -20,6 +20,10 @@ export async function sweepStorage(): Promise<void> {
       'DELETE FROM pages WHERE deleted_at < ? OR notebook_id NOT IN (SELECT id FROM notebooks)',
       [binCutoff()],
     );
+    await database.execAsync(
+      `DELETE FROM fonts WHERE removed AND family NOT IN
+         (SELECT family FROM fonts JOIN object_references ON type = 'font' AND target_id = id)`,
+    );
     await database.execAsync(`DELETE FROM assets WHERE id NOT IN (${ASSET_USES.join(' UNION ')})`);
     return database.getAllAsync<{ hash: string }>('SELECT hash FROM assets');
   });
