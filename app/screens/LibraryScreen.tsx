@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { OpenFileButton } from '@/modules/files';
 import { Library } from '@/modules/library';
 
 export function LibraryScreen(): ReactElement {
-  return <Library />;
+  return <Library importers={<OpenFileButton />} />;
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Labeled } from '@/components/Labeled';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SliderField } from '@/components/SliderField';
-import { PAPER_TONES, RULING_SPACING } from '@/constants/paper';
-import type { Page, PaperColor } from '@/engine/model/page';
+import { PAPER_COLORS, RULING_SPACING } from '@/constants/paper';
+import type { Page } from '@/engine/model/page';
 
 import { PaperChoice } from './PaperChoice';
 
@@ -18,14 +18,14 @@ interface Props {
 
 export function PaperFields({ value: { paper, paperColor, spacing }, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const colors = Object.keys(PAPER_TONES) as PaperColor[];
+
   return (
     <>
       <PaperChoice value={paper} paperColor={paperColor} onChange={(next) => onChange({ paper: next })} />
       <Labeled label={t('pages.paperColor')}>
         <SegmentedControl
           label={t('pages.paperColor')}
-          choices={colors.map((value) => ({ value, label: t(`pages.colors.${value}`) }))}
+          choices={PAPER_COLORS.map((value) => ({ value, label: t(`pages.colors.${value}`) }))}
           value={paperColor}
           onChange={(next) => onChange({ paperColor: next })}
         />

@@ -1,0 +1,2 @@
+export { OpenFileButton } from './OpenFileButton';
+export { shareNotebookFile } from './shareNotebookFile';
