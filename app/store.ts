@@ -3,13 +3,17 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import { eraserSlice } from '@/modules/eraser';
 import { librarySlice } from '@/modules/library';
 import { toolSlice } from '@/modules/notebook';
+import { pensSlice } from '@/modules/pens';
 import { preferencesSlice } from '@/modules/preferences';
 
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
+  pensSlice,
+  eraserSlice,
 ] as const;
 
 const reducer = combineSlices(

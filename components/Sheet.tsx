@@ -22,24 +22,30 @@ interface Props extends Closable {
   readonly title: string;
   /** A tall sheet of fixed height, for children that are a list which scrolls by itself. */
   readonly tall?: boolean;
+  /** Stays under the title while the children scroll, such as a preview. */
+  readonly pinned?: ReactNode;
   readonly children: ReactNode;
 }
 
 const TALL = ['85%'];
+const STICKY_HEADER = [0];
 
 /** A bottom sheet, open for as long as it is rendered. The Modal gives it focus, Escape and Android's back button. */
-export function Sheet({ title, tall = false, onClose, children }: Props): ReactElement {
+export function Sheet({ title, tall = false, pinned, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = { paddingBottom: insets.bottom + SPACE.lg };
   const header = (
-    <Row>
-      <Typography variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
-        {title}
-      </Typography>
-      <IconButton glyph="x" label={t('common.close')} onPress={onClose} />
-    </Row>
+    <View style={styles.header}>
+      <Row>
+        <Typography variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+          {title}
+        </Typography>
+        <IconButton glyph="x" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {pinned}
+    </View>
   );
   return (
     <Modal
@@ -69,16 +75,17 @@ export function Sheet({ title, tall = false, onClose, children }: Props): ReactE
               onClose={onClose}
             >
               {tall ? (
-                <View style={[styles.content, styles.fill, padding]}>
+                <View style={styles.fill}>
                   {header}
-                  {children}
+                  <View style={[styles.content, styles.fill, padding]}>{children}</View>
                 </View>
               ) : (
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  <View style={[styles.content, padding]}>
-                    {header}
-                    {children}
-                  </View>
+                <BottomSheetScrollView
+                  keyboardShouldPersistTaps="handled"
+                  stickyHeaderIndices={STICKY_HEADER}
+                >
+                  {header}
+                  <View style={[styles.content, padding]}>{children}</View>
                 </BottomSheetScrollView>
               )}
             </BottomSheet>
@@ -122,5 +129,6 @@ const useStyles = themedStyles((palette) => ({
   },
   grip: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, alignItems: 'center' },
   handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: palette.strongLine },
+  header: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.md, backgroundColor: palette.surface },
   content: { paddingHorizontal: SPACE.xl, gap: SPACE.md },
 }));

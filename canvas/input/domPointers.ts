@@ -67,12 +67,7 @@ export function listenToPointers(element: HTMLElement, sink: PointerSink): () =>
     if (pressed.has(event.pointerId)) {
       event.stopPropagation();
       const coalesced = event.getCoalescedEvents?.() ?? [];
-      const predicted = event.getPredictedEvents?.() ?? [];
-      sink.move(
-        event.pointerId,
-        (coalesced.length ? coalesced : [event]).map(sampleOf),
-        predicted.map(sampleOf),
-      );
+      sink.move(event.pointerId, (coalesced.length ? coalesced : [event]).map(sampleOf));
     } else if (event.pointerType !== 'touch' && isOver(event)) {
       sink.hover(contactOf(event));
     }

@@ -37,7 +37,7 @@ export function usePointerGesture(sink: PointerSink): ComposedGesture {
   return useMemo(() => {
     const deliver = (phase: Phase, contact: Contact): void => {
       if (phase === 'down') sink.down(contact);
-      else if (phase === 'move') sink.move(contact.id, [contact.sample], []);
+      else if (phase === 'move') sink.move(contact.id, [contact.sample]);
       else if (phase === 'up') sink.up(contact.id, contact.sample);
       else if (phase === 'cancel') sink.cancel(contact.id);
       else sink.hover(contact);

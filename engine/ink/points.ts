@@ -1,4 +1,4 @@
-import { boundsOfPoints, type Rect } from '../geometry/rect';
+import type { Point } from '../geometry/point';
 
 /** A stroke's points lie in one Float32Array, `STRIDE` numbers each, at these offsets. */
 export const X = 0;
@@ -24,21 +24,28 @@ export interface PlacedPoints {
   readonly points: Float32Array;
 }
 
-function extentOf(points: ArrayLike<number>): Rect {
-  return boundsOfPoints(
-    Array.from({ length: points.length / STRIDE }, (_, at) => ({
-      x: onGrid(points[at * STRIDE + X], X),
-      y: onGrid(points[at * STRIDE + Y], Y),
-    })),
-  );
-}
-
 /** Turns points on the page into a box and points relative to it, all on the grid. */
 export function placePoints(onPage: ArrayLike<number>): PlacedPoints {
-  const { minX, minY, maxX, maxY } = extentOf(onPage);
-  const origin = [minX, minY, 0, 0, 0];
-  const points = Float32Array.from(onPage, (value, at) =>
-    onGrid(onGrid(value, at % STRIDE) - origin[at % STRIDE], at % STRIDE),
-  );
-  return { x: minX, y: minY, w: onGrid(maxX - minX, X), h: onGrid(maxY - minY, Y), points };
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let at = 0; at < onPage.length; at += STRIDE) {
+    minX = Math.min(minX, onPage[at + X]);
+    maxX = Math.max(maxX, onPage[at + X]);
+    minY = Math.min(minY, onPage[at + Y]);
+    maxY = Math.max(maxY, onPage[at + Y]);
+  }
+  const origin = [onGrid(minX, X), onGrid(minY, Y), 0, onGrid(onPage[TIME], TIME), 0];
+  const points = new Float32Array(onPage.length);
+  for (let at = 0; at < points.length; at++) {
+    const channel = at % STRIDE;
+    points[at] = onGrid(onGrid(onPage[at], channel) - origin[channel], channel);
+  }
+  const [x, y] = origin;
+  return { x, y, w: onGrid(onGrid(maxX, X) - x, X), h: onGrid(onGrid(maxY, Y) - y, Y), points };
 }
+
+/** The positions alone, moved by `origin`. */
+export const positionsOf = (points: ArrayLike<number>, origin: Point = { x: 0, y: 0 }): Point[] =>
+  Array.from({ length: points.length / STRIDE }, (_, at) => ({
+    x: origin.x + points[at * STRIDE + X],
+    y: origin.y + points[at * STRIDE + Y],
+  }));

@@ -69,13 +69,13 @@ export class PointerRouter implements PointerSink {
     this.pan.add(id, sample);
   }
 
-  move(id: number, samples: readonly Sample[], predicted: readonly Sample[]): void {
+  move(id: number, samples: readonly Sample[]): void {
     const { writer, pan } = this;
     const last = samples[samples.length - 1];
     if (writer?.contact.id === id) {
       writer.last = last;
       const onPage = (sample: Sample): Sample => this.onPage(writer, sample);
-      writer.tool.move(samples.map(onPage), predicted.map(onPage));
+      writer.tool.move(samples.map(onPage));
     } else if (pan?.has(id)) {
       pan.move(id, last);
       this.pull.set(pan.pull);

@@ -13,7 +13,7 @@ export interface Contact {
 /** What each platform's input reports to. */
 export interface PointerSink {
   down(contact: Contact): void;
-  move(id: number, samples: readonly Sample[], predicted: readonly Sample[]): void;
+  move(id: number, samples: readonly Sample[]): void;
   up(id: number, sample: Sample): void;
   cancel(id: number): void;
   /** No contact means that the pointer has left. */

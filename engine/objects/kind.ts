@@ -4,6 +4,8 @@ import type { DrawOp } from '../drawing/ops';
 import type { Matrix } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
 import type { Rect } from '../geometry/rect';
+import type { Dash, PenStyle } from '../ink/inkStyle';
+import type { StrokePayload } from '../ink/strokePayload';
 import type { Id } from '../model/ids';
 import type { Frame, PlacedObject } from '../model/object';
 import type { Page } from '../model/page';
@@ -20,6 +22,15 @@ export interface Sweep {
 }
 
 export type ReferenceType = 'asset' | 'font' | 'page';
+
+export interface Restyle {
+  readonly color?: string;
+  readonly width?: number;
+  readonly style?: PenStyle;
+  readonly dash?: Dash;
+  /** `null` takes the fill away. */
+  readonly fill?: string | null;
+}
 
 /** An object without its identity and place in the stack. */
 export type Body<Payload> = Frame & { readonly payload: Payload };
@@ -42,6 +53,12 @@ export interface ObjectKind<Item extends PlacedObject<string, unknown>> {
   bounds(object: Item): Rect;
   touches(object: Item, sweep: Sweep): boolean;
   transform(object: Item, matrix: Matrix): Item;
+  /** The object with whatever part of the change applies to its kind. */
+  restyle?(object: Item, change: Restyle): Item;
+  /** Points along what the object draws, for the lasso. Its frame's corners and centre unless given. */
+  landmarks?(object: Item): Point[];
+  /** Only kinds with this can be erased. A partial erase cuts these strokes; with none, the object goes whole. */
+  readonly asStrokes?: (object: Item) => readonly Body<StrokePayload>[];
   draw(object: Item, page: Page): readonly DrawOp[];
   /** The payload with every id that it names passed through `map`. Serves both to list and to replace them. */
   mapReferences?(payload: Item['payload'], map: (type: ReferenceType, id: Id) => Id): Item['payload'];

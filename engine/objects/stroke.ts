@@ -1,48 +1,70 @@
-import { z } from 'zod';
-
-import { chain, IDENTITY, mapPoint, scaleOf, type Matrix } from '../geometry/matrix';
-import { distanceBetweenSegments, type Point } from '../geometry/point';
+import type { DrawOp } from '../drawing/ops';
+import { chain, IDENTITY, scaleOf, type Matrix } from '../geometry/matrix';
 import { inflate, rectAt } from '../geometry/rect';
-import { radiusAt, strokeOutline } from '../ink/outline';
-import { onGrid, placePoints, PRESSURE, STRIDE, X, Y } from '../ink/points';
-import { colorSchema, coordinateSchema } from '../model/fields';
+import { CenterLine } from '../ink/CenterLine';
+import { strokeTouches } from '../ink/erase';
+import { colorOn, tintOn } from '../ink/inkStyle';
+import { nibOf } from '../ink/nib';
+import { outlineOf } from '../ink/outline';
+import { packStroke, unpackStroke } from '../ink/packedStroke';
+import { onGrid, positionsOf, STRIDE, X, Y } from '../ink/points';
+import { strokeBody, strokeSchema, type StrokePayload } from '../ink/strokePayload';
 import type { PlacedObject } from '../model/object';
+import type { Page } from '../model/page';
 import { frameMatrix } from './frame';
-import type { ObjectKind } from './kind';
+import type { Body, ObjectKind } from './kind';
 
-const HIGHLIGHT_OPACITY = 0.5;
+export type StrokeObject = PlacedObject<'stroke', StrokePayload>;
 
-const schema = z.object({
-  points: z
-    .array(z.tuple([coordinateSchema, coordinateSchema, z.number()], z.number().nullable()))
-    .min(1)
-    .transform((rows): Float32Array =>
-      Float32Array.from(
-        rows.flatMap(([x, y, pressure, time, tilt]) => [x, y, pressure, time ?? 0, tilt ?? 0]),
-      ),
-    ),
-  color: colorSchema,
-  width: z.number().positive(),
-  style: z.enum(['ballpoint', 'fountain', 'brush']),
-  isHighlighter: z.boolean().default(false),
-});
+/** How far the curve can bulge past its points, as a share of the step between them. */
+const BULGE = 0.3;
 
-export type StrokeObject = PlacedObject<'stroke', z.infer<typeof schema>>;
-
-/** A stroke keeps no rotation of its own: its points are turned instead. */
+/** A stroke keeps no rotation of its own: its points, and its nib with them, are turned instead. */
 function transform(stroke: StrokeObject, matrix: Matrix): StrokeObject {
-  const toPage = chain(frameMatrix(stroke), matrix);
-  const moved = Array.from(stroke.payload.points);
+  const { payload } = stroke;
+  const [a, b, c, d, e, f] = chain(frameMatrix(stroke), matrix);
+  const moved = Float64Array.from(payload.points);
   for (let at = 0; at < moved.length; at += STRIDE) {
-    ({ x: moved[at + X], y: moved[at + Y] } = mapPoint(toPage, { x: moved[at + X], y: moved[at + Y] }));
+    const x = moved[at + X];
+    const y = moved[at + Y];
+    moved[at + X] = a * x + c * y + e;
+    moved[at + Y] = b * x + d * y + f;
   }
-  const { points, ...box } = placePoints(moved);
-  const width = stroke.payload.width * scaleOf(matrix);
-  return { ...stroke, ...box, rotation: 0, payload: { ...stroke.payload, points, width } };
+  const [cos, sin] = [
+    Math.cos((payload.nibAngle * Math.PI) / 180),
+    -Math.sin((payload.nibAngle * Math.PI) / 180),
+  ];
+  const nibAngle = 360 - (Math.atan2(b * cos + d * sin, a * cos + c * sin) * 180) / Math.PI;
+  const scale = scaleOf(matrix);
+  return {
+    ...stroke,
+    ...strokeBody(moved, { ...payload, nibAngle, width: payload.width * scale }, payload.dashOffset * scale),
+  };
+}
+
+function longestStep(points: Float32Array): number {
+  let longest = 0;
+  for (let at = STRIDE; at < points.length; at += STRIDE) {
+    const step =
+      Math.abs(points[at + X] - points[at - STRIDE + X]) + Math.abs(points[at + Y] - points[at - STRIDE + Y]);
+    if (step > longest) longest = step;
+  }
+  return longest;
+}
+
+export function strokeDrawing(stroke: Body<StrokePayload>, page: Pick<Page, 'paperColor'>): DrawOp[] {
+  const { payload } = stroke;
+  const line = new CenterLine(payload.points);
+  const path = outlineOf(line, payload, stroke, {
+    from: 0,
+    to: line.count - 1,
+    travelled: payload.dashOffset,
+  });
+  return [{ type: 'fill', path, color: colorOn(page, payload.color), ...tintOn(page, payload) }];
 }
 
 export const strokeKind: ObjectKind<StrokeObject> = {
-  schema,
+  schema: strokeSchema,
   toJson: ({ points, ...style }) => ({
     ...style,
     points: Array.from({ length: points.length / STRIDE }, (_, at) =>
@@ -50,28 +72,23 @@ export const strokeKind: ObjectKind<StrokeObject> = {
     ),
   }),
   normalize: (stroke) => transform(stroke, IDENTITY),
+  packing: { pack: packStroke, unpack: unpackStroke },
   band: ({ payload }) => (payload.isHighlighter ? 'highlight' : 'ink'),
-  bounds: ({ x, y, w, h, payload }) => inflate(rectAt(x, y, w, h), radiusAt(payload.width, 1)),
-  touches({ x, y, payload: { points, width } }, sweep) {
-    const pointAt = (at: number): Point => ({ x: x + points[at + X], y: y + points[at + Y] });
-    for (let at = 0; at < points.length; at += STRIDE) {
-      const gap = distanceBetweenSegments(
-        pointAt(Math.max(0, at - STRIDE)),
-        pointAt(at),
-        sweep.from,
-        sweep.to,
-      );
-      if (gap <= sweep.radius + radiusAt(width, points[at + PRESSURE])) return true;
-    }
-    return false;
+  bounds({ x, y, w, h, payload }) {
+    const bulge = payload.points.length > 2 * STRIDE ? longestStep(payload.points) * BULGE : 0;
+    return inflate(rectAt(x, y, w, h), nibOf(payload).radius(1) + bulge);
   },
+  touches: strokeTouches,
   transform,
-  draw: ({ x, y, payload: { points, width, color, isHighlighter } }) => [
-    {
-      type: 'fill',
-      path: strokeOutline(points, x, y, width),
-      color,
-      ...(isHighlighter && { opacity: HIGHLIGHT_OPACITY, blend: 'multiply' }),
-    },
-  ],
+  restyle(stroke, { color, width, style, dash }) {
+    const { payload } = stroke;
+    const line = payload.isHighlighter ? {} : { style: style ?? payload.style, dash: dash ?? payload.dash };
+    return {
+      ...stroke,
+      payload: { ...payload, ...line, color: color ?? payload.color, width: width ?? payload.width },
+    };
+  },
+  asStrokes: (stroke) => [stroke],
+  landmarks: (stroke) => positionsOf(stroke.payload.points, stroke),
+  draw: strokeDrawing,
 };

@@ -29,8 +29,7 @@ export interface Gesture {
 /** A small state machine. Every `down` is followed by exactly one `up` or `cancel`. */
 export interface Tool {
   down(sample: Sample, gesture: Gesture): void;
-  /** `predicted` samples may be shown and must not be kept. */
-  move(samples: readonly Sample[], predicted: readonly Sample[]): void;
+  move(samples: readonly Sample[]): void;
   up(sample: Sample): void;
   /** Leaves the page as it was before `down`. */
   cancel(): void;

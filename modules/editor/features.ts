@@ -1,3 +1,5 @@
+import { eraserFeature } from '@/modules/eraser';
+import { exportFeature } from '@/modules/export';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
 import { pensFeature } from '@/modules/pens';
@@ -8,8 +10,10 @@ import { readFeature } from './readFeature';
 export const FEATURES: readonly EditorFeature[] = [
   // The toolbar begins with the tools that write.
   pensFeature,
+  eraserFeature,
   readFeature,
   pagesFeature,
+  exportFeature,
 ];
 
 export const TOOLBAR = FEATURES.flatMap(({ toolbar = [] }) => toolbar);

@@ -1,0 +1,14 @@
+import { useActiveTool, useEditor } from '@/modules/notebook';
+
+import type { Kit } from './pensSlice';
+import { usePenTool } from './usePenTool';
+
+export function PenController({ kit }: { readonly kit: Kit }): null {
+  const { stage } = useEditor();
+  useActiveTool(
+    usePenTool(stage, kit, {
+      holdToStraighten: true,
+    }),
+  );
+  return null;
+}
