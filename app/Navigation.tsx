@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Routes, TabRoutes } from '@/hooks/useAppNavigation';
 import { usePalette, useScheme } from '@/hooks/useTheme';
+import { FontsScreen } from '@/modules/fonts';
 import { Bin, NewNotebookForm } from '@/modules/library';
 
 import { EditorScreen } from './screens/EditorScreen';
@@ -32,6 +33,7 @@ const LINKING: LinkingOptions<Routes> = {
       NewNotebook: 'new',
       Editor: 'notebook/:notebookId',
       Bin: 'bin',
+      Fonts: 'settings/fonts',
     },
   },
 };
@@ -61,6 +63,7 @@ export function Navigation(): ReactElement {
         {/* A stroke that starts at the screen's edge must not swipe the Editor away. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Bin" component={Bin} />
+        <Stack.Screen name="Fonts" component={FontsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { eraserSlice } from '@/modules/eraser';
+import { fontsSlice } from '@/modules/fonts';
 import { librarySlice } from '@/modules/library';
 import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
@@ -13,6 +14,7 @@ const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
   pensSlice,
+  fontsSlice,
   eraserSlice,
 ] as const;
 

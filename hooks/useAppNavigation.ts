@@ -12,6 +12,7 @@ export type Routes = {
   /** With `pageId` it opens on that page, and otherwise where the notebook was left. */
   Editor: { notebookId: string; pageId?: string };
   Bin: undefined;
+  Fonts: undefined;
 };
 
 export const useAppNavigation = (): NativeStackNavigationProp<Routes> =>

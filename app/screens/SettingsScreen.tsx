@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
+import { FontsPanel } from '@/modules/fonts';
 import { AppearancePanel } from '@/modules/preferences';
 
 export function SettingsScreen(): ReactElement {
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen overline={t('settings.overline')} title={t('settings.title')}>
       <AppearancePanel />
+      <FontsPanel />
     </Screen>
   );
 }

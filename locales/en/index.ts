@@ -3,6 +3,7 @@ export { default as common } from './common.json';
 export { default as editor } from './editor.json';
 export { default as eraser } from './eraser.json';
 export { default as files } from './files.json';
+export { default as fonts } from './fonts.json';
 export { default as library } from './library.json';
 export { default as notebook } from './notebook.json';
 export { default as pages } from './pages.json';
