@@ -1,6 +1,7 @@
 import type { DrawOp, GroupOp } from '@/engine/drawing/ops';
 import { invert, mapRect, scaleOf } from '@/engine/geometry/matrix';
 
+import { imagePainter } from '../images/imagePainter';
 import type { OpPainter, PaintTarget } from './painter';
 import { pathPainter } from './pathPainter';
 import { toSkMatrix } from './skiaValues';
@@ -24,6 +25,7 @@ const groupPainter: OpPainter<GroupOp> = {
 const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
   fill: pathPainter,
   line: pathPainter,
+  image: imagePainter,
   group: groupPainter,
 };
 

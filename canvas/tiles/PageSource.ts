@@ -9,11 +9,11 @@ import type { CanvasObject } from '@/engine/objects/registry';
 
 import { backdropDrawings, objectDrawings, type Drawings } from '../paint/pageDrawings';
 
-/** The bands that each tiled layer holds. The live highlighter lies between `base` and the others. */
+/** The bands that each tiled layer holds. The live highlighter and GIFs lie between `base` and `ink`. */
 export const BANDS_IN = {
   preview: BANDS,
   base: ['picture', 'highlight'],
-  ink: ['motion', 'ink'],
+  ink: ['ink'],
 } as const satisfies Record<string, readonly Band[]>;
 
 export type TiledLayer = keyof typeof BANDS_IN;

@@ -7,6 +7,7 @@ import { bandOf, boundsOf, drawingOf } from '@/engine/objects/operations';
 import type { CanvasObject } from '@/engine/objects/registry';
 
 import type { PageBox } from '../display/display';
+import { MotionLayer } from '../images/MotionLayer';
 import { BACKGROUND } from '../paint/scheduler';
 import { BANDS_IN, holds, type PageSource, type TiledLayer } from './PageSource';
 import { TILE_PIXELS, TilePlane } from './TilePlane';
@@ -23,6 +24,7 @@ type Level = Record<'base' | 'ink', TilePlane>;
  */
 export class PageTiles {
   private readonly preview: TilePlane;
+  private readonly motion: MotionLayer;
   private shown?: Level;
   private coming?: Level;
   private waiters: (() => void)[] = [];
@@ -36,6 +38,7 @@ export class PageTiles {
     const { page } = source;
     this.preview = this.addPlane('preview', (TILE_PIXELS - 1) / Math.max(page.width, page.height));
     this.preview.cover(pageRect(page));
+    this.motion = new MotionLayer(box, source);
   }
 
   /** While a zoom is under way, `sharpen` is false and no tiles are made for the passing scales. */
@@ -49,12 +52,14 @@ export class PageTiles {
     const level = this.coming ?? this.shown;
     this.zooming = level?.base.scale !== scale;
     if (level && !this.zooming) for (const plane of Object.values(level)) plane.cover(view, ring);
+    this.motion.cover(view);
     this.review();
   }
 
   /** Shows a change of an object, by painting it on if it is new and on top, and otherwise by repainting its place. */
   revise({ before, after }: Revision<CanvasObject>): void {
     const { content, hidden, page } = this.source;
+    this.motion.revise({ before, after });
     if (before && !hidden.has(before.id)) this.invalidate(before);
     if (!after || hidden.has(after.id)) return;
     let ops: readonly DrawOp[] | undefined;
@@ -82,6 +87,7 @@ export class PageTiles {
       const object = content.get(id);
       if (object) this.invalidate(object);
     }
+    this.motion.refresh();
   }
 
   /** Calls back once the tiles in view show every change so far. */
@@ -91,6 +97,7 @@ export class PageTiles {
   }
 
   dispose(): void {
+    this.motion.dispose();
     for (const [, plane] of this.planes()) plane.dispose();
     for (const waiter of this.waiters.splice(0)) waiter();
   }

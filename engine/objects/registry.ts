@@ -1,9 +1,10 @@
 import type { ObjectKind } from './kind';
+import { mediaKind, type MediaObject } from './media';
 import { pictureKind, type PictureObject } from './picture';
 import { strokeKind, type StrokeObject } from './stroke';
 import { textKind, type TextObject } from './text';
 
-export type CanvasObject = StrokeObject | TextObject | PictureObject;
+export type CanvasObject = StrokeObject | TextObject | PictureObject | MediaObject;
 
 /** The database stores a kind as its position here, so this list only grows at its end. */
 export const KIND_NAMES = [
@@ -24,6 +25,8 @@ const KINDS = {
   image: pictureKind,
   gif: pictureKind,
   sticker: pictureKind,
+  audio: mediaKind,
+  video: mediaKind,
 } satisfies Record<CanvasObject['kind'], unknown>;
 
 export const isKindName = (name: string): name is CanvasObject['kind'] => Object.hasOwn(KINDS, name);

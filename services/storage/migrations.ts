@@ -57,6 +57,15 @@ export const MIGRATIONS: readonly string[] = [
     hash TEXT NOT NULL
   );
 
+  CREATE TABLE stickers (
+    id TEXT PRIMARY KEY,
+    asset_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    width REAL NOT NULL,
+    height REAL NOT NULL,
+    created_at INTEGER NOT NULL
+  );
+
   CREATE TABLE fonts (
     id TEXT PRIMARY KEY,
     family TEXT NOT NULL,

@@ -7,6 +7,7 @@ const ASSET_USES = [
   "SELECT target_id FROM object_references WHERE type = 'asset'",
   'SELECT source_pdf_asset_id FROM notebooks WHERE source_pdf_asset_id IS NOT NULL',
   'SELECT asset_id FROM fonts',
+  'SELECT asset_id FROM stickers',
 ];
 
 /**
