@@ -28,6 +28,8 @@ interface Writer {
 export interface PageTap {
   readonly page: Page;
   readonly point: Point;
+  /** Set by a listener that acted on the tap, so that the lasso does not also select what is there. */
+  answered?: boolean;
 }
 
 /** Decides what each pointer does: write with the tool, pan and zoom, tap, or nothing because it is a palm. */
@@ -158,12 +160,18 @@ export class PointerRouter implements PointerSink {
     return onIt && this.isLoaded(slot.page.id) ? slot : undefined;
   }
 
+  private grippedSlotAt(sample: Sample): PageSlot | undefined {
+    const grip = this.tool.get()?.grip?.();
+    const slot = grip && this.camera.layout.slotOf(grip.pageId);
+    return slot && grip.holds(this.camera.toPage(slot, sample)) ? slot : undefined;
+  }
+
   private startWriting(contact: Contact): boolean {
     const { device, intent, sample } = contact;
     const chosen = this.tool.get();
-    const slot = this.writableSlotAt(sample);
-    if (!chosen || !slot || intent === 'pan' || (device === 'touch' && !this.fingerWrites.get()))
-      return false;
+    const writes = device !== 'touch' || this.fingerWrites.get();
+    const slot = this.grippedSlotAt(sample) ?? (writes && this.writableSlotAt(sample));
+    if (!chosen || !slot || intent === 'pan') return false;
     const tool = (intent === 'erase' && this.eraser.get()) || chosen;
     this.writer = { contact, tool, slot, last: sample };
     this.isWriting.set(true);

@@ -37,6 +37,8 @@ export interface Tool {
   hover?(at?: { sample: Sample; page: Page }): void;
   /** True while a second finger should constrain the drag instead of starting a pan. */
   constrains?(): boolean;
+  /** A part of a page where the tool takes any pointer: a finger that would scroll too, and past the page's edge. */
+  grip?(): { readonly pageId: Id; holds(point: Point): boolean } | undefined;
 }
 
 export interface SketchStyle {
