@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import { colorsSlice } from '@/modules/colors';
 import { eraserSlice } from '@/modules/eraser';
 import { fontsSlice } from '@/modules/fonts';
 import { librarySlice } from '@/modules/library';
@@ -13,6 +14,7 @@ import { preferencesSlice } from '@/modules/preferences';
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
+  colorsSlice,
   pensSlice,
   fontsSlice,
   eraserSlice,

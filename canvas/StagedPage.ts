@@ -126,10 +126,10 @@ export class StagedPage {
 
   private frame(): SketchFrame {
     const { camera, slot } = this;
-    const { width, height, density } = camera.viewport;
-    const min = camera.toPage(slot, { x: 0, y: 0 });
-    const max = camera.toPage(slot, { x: width, y: height });
-    const view = { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
-    return { bounds: pageRect(slot.page), view, scale: camera.zoom * density };
+    return {
+      bounds: pageRect(slot.page),
+      view: camera.viewOn(slot),
+      scale: camera.zoom * camera.viewport.density,
+    };
   }
 }

@@ -55,6 +55,13 @@ export class Camera {
     return { minX: -x / zoom, minY: -y / zoom, maxX: (width - x) / zoom, maxY: (height - y) / zoom };
   }
 
+  /** The view in a page's coordinates. */
+  viewOn(slot: PageSlot): Rect {
+    const min = this.toPage(slot, { x: 0, y: 0 });
+    const max = this.toPage(slot, { x: this.viewport.width, y: this.viewport.height });
+    return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
+  }
+
   /** Where the page's top left shows. It lies on a whole device pixel, so that tiles stay sharp. */
   originOf({ rect }: PageSlot): Point {
     const { x, y, zoom } = this.pose.get();

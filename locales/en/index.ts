@@ -1,4 +1,5 @@
 export { default as bin } from './bin.json';
+export { default as colors } from './colors.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
 export { default as eraser } from './eraser.json';

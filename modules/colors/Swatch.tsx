@@ -5,6 +5,8 @@ import { Tappable } from '@/components/Tappable';
 import { SIZE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { useColorName } from './useColorName';
+
 interface Props {
   readonly color: string;
   readonly chosen: boolean;
@@ -13,9 +15,11 @@ interface Props {
 
 export function Swatch({ color, chosen, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const nameOf = useColorName();
   return (
     <Tappable
-      aria-label={color}
+      aria-label={nameOf(color)}
+      testID={`swatch-${color}`}
       active={chosen}
       style={[styles.ring, chosen && styles.chosen]}
       onPress={onPress}

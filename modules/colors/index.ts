@@ -1,2 +1,4 @@
 export { ColorField } from './ColorField';
+export { colorsSlice } from './colorsSlice';
 export { Swatch } from './Swatch';
+export { useColorName } from './useColorName';
