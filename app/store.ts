@@ -9,11 +9,13 @@ import { fontsSlice } from '@/modules/fonts';
 import { librarySlice } from '@/modules/library';
 import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
+import { plannerSlice } from '@/modules/planner';
 import { preferencesSlice } from '@/modules/preferences';
 
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
+  plannerSlice,
   colorsSlice,
   pensSlice,
   fontsSlice,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { FontsPanel } from '@/modules/fonts';
+import { WeekStartPanel } from '@/modules/planner';
 import { AppearancePanel } from '@/modules/preferences';
 
 export function SettingsScreen(): ReactElement {
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen overline={t('settings.overline')} title={t('settings.title')}>
       <AppearancePanel />
+      <WeekStartPanel />
       <FontsPanel />
     </Screen>
   );

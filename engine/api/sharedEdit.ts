@@ -5,8 +5,9 @@ import { COORDINATE_MAX } from '@/constants/limits';
 import { PAPER_TONES } from '@/constants/paper';
 
 import type { Edit } from '../document/change';
-import { PAPERS, TEMPLATE_KINDS, type PaperColor } from '../model/page';
+import { PAPERS, type PaperColor } from '../model/page';
 import { objectFromJson, objectToJson } from '../objects/json';
+import { templateFields } from '../planner/templateFields';
 import { idSchema } from './fields';
 
 function isOrderKey(key: string): boolean {
@@ -19,25 +20,21 @@ function isOrderKey(key: string): boolean {
 
 const sizeSchema = z.number().min(1).max(COORDINATE_MAX);
 
-const pageSchema = z
-  .object({
-    id: idSchema,
-    order: z
-      .string()
-      .regex(/^[0-9a-z]{1,1000}$/i)
-      .refine(isOrderKey, 'Must be a fractional index'),
-    width: sizeSchema,
-    height: sizeSchema,
-    paper: z.enum(PAPERS),
-    paperColor: z.enum(Object.keys(PAPER_TONES) as PaperColor[]),
-    spacing: sizeSchema,
-    templateKind: z.enum(TEMPLATE_KINDS).optional(),
-    templateDate: z.iso.date().optional(),
-    pdfPageNo: z.int().positive().optional(),
-    updatedAt: z.number(),
-  })
-  // A template's own settings pass through.
-  .catchall(z.union([z.string().max(200), z.number(), z.boolean()]).optional());
+const pageSchema = z.object({
+  id: idSchema,
+  order: z
+    .string()
+    .regex(/^[0-9a-z]{1,1000}$/i)
+    .refine(isOrderKey, 'Must be a fractional index'),
+  width: sizeSchema,
+  height: sizeSchema,
+  paper: z.enum(PAPERS),
+  paperColor: z.enum(Object.keys(PAPER_TONES) as PaperColor[]),
+  spacing: sizeSchema,
+  ...templateFields,
+  pdfPageNo: z.int().positive().optional(),
+  updatedAt: z.number(),
+});
 
 const refSchema = z.object({ id: idSchema, pageId: idSchema });
 

@@ -1,24 +1,40 @@
 import { newId } from '../model/ids';
 import { createPage, orderAt, type Page, type PageSetup } from '../model/page';
+import { templateAfter, templateSetups } from '../planner/sequence';
 import type { StepKey } from './History';
 import type { NotebookDocument } from './NotebookDocument';
 
 const indexOf = (document: NotebookDocument, page: Page): number =>
   document.pages.get().findIndex(({ id }) => id === page.id);
 
-/** The page that would follow this one: the same sheet, with nothing on it. */
+/** The same sheet, with no template and nothing on it. */
 export function setupLike({ width, height, paper, paperColor, spacing }: Page): PageSetup {
   return { width, height, paper, paperColor, spacing };
 }
 
-export function addPageAfter(
+/** Adds at least one page in one undo step, and gives the first. */
+export function addPagesAfter(
   document: NotebookDocument,
   previous: Page,
-  setup: PageSetup = setupLike(previous),
+  setups: readonly PageSetup[],
 ): Page {
-  const page = createPage(setup, orderAt(document.pages.get(), indexOf(document, previous) + 1));
-  document.edit({ putPages: [page] });
-  return page;
+  const pages = [...document.pages.get()];
+  const start = indexOf(document, previous) + 1;
+  const putPages = setups.map((setup, at) => {
+    const page = createPage(setup, orderAt(pages, start + at));
+    pages.splice(start + at, 0, page);
+    return page;
+  });
+  document.edit({ putPages });
+  return putPages[0];
+}
+
+/** Adds what comes next: a planner's next day, week or month, or else the same paper. */
+export function addPageAfter(document: NotebookDocument, previous: Page): Page {
+  const pages = document.pages.get();
+  const sheet = setupLike(previous);
+  const template = templateAfter(pages, previous);
+  return addPagesAfter(document, previous, template ? templateSetups(sheet, template, pages) : [sheet]);
 }
 
 export function duplicatePage(document: NotebookDocument, page: Page): Promise<Page> {

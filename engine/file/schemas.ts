@@ -6,8 +6,9 @@ import { COVER_COLORS, PAPER_COLORS, RULING_SPACING } from '@/constants/paper';
 import { ASSET_KINDS } from '../model/asset';
 import { colorSchema, optional, referenceSchema, titleSchema } from '../model/fields';
 import { PAGE_SIZES } from '../model/notebook';
-import { PAPERS, TEMPLATE_KINDS } from '../model/page';
+import { PAPERS } from '../model/page';
 import { timeSchema } from '../objects/json';
+import { templateFields } from '../planner/templateFields';
 
 export const SCHEMA_VERSION = { major: 1, minor: 0 } as const;
 export const NOTEBOOK_FILE = { extension: '.hnp', mime: 'application/zip' } as const;
@@ -35,8 +36,7 @@ export const pageSchema = z.object({
   paper: z.enum(PAPERS),
   paperColor: z.enum(PAPER_COLORS).default('white'),
   spacing: z.number().min(RULING_SPACING.min).max(RULING_SPACING.max).default(RULING_SPACING.default),
-  templateKind: optional(z.enum(TEMPLATE_KINDS)),
-  templateDate: optional(z.iso.date()),
+  ...templateFields,
   pdfPageNo: optional(z.number().int().min(1)),
   updatedAt: optional(timeSchema),
 });

@@ -14,6 +14,10 @@ export type PaperColor = (typeof PAPER_COLORS)[number];
 export const TEMPLATE_KINDS = ['daily', 'weekly', 'monthly', 'calendar', 'journal', 'list'] as const;
 export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
 
+/** From Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
 export interface Page {
   readonly id: Id;
   /** A fractional index, so that moving a page changes that page alone. */
@@ -27,6 +31,9 @@ export interface Page {
   readonly templateKind?: TemplateKind;
   /** A calendar day, `YYYY-MM-DD`. */
   readonly templateDate?: string;
+  /** A template keeps the week start and language that it was made with, so that it never shifts under the ink. */
+  readonly weekStart?: Weekday;
+  readonly language?: string;
   /** From 1. */
   readonly pdfPageNo?: number;
   readonly updatedAt: number;

@@ -9,4 +9,5 @@ export { default as library } from './library.json';
 export { default as notebook } from './notebook.json';
 export { default as pages } from './pages.json';
 export { default as pens } from './pens.json';
+export { default as planner } from './planner.json';
 export { default as settings } from './settings.json';

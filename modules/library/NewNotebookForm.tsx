@@ -10,9 +10,11 @@ import { COVER_COLORS } from '@/constants/paper';
 import { newNotebook } from '@/engine/library/newNotebook';
 import { PAGE_SIZES, type PageSize } from '@/engine/model/notebook';
 import { pageDimensions, type Paper } from '@/engine/model/page';
+import { templateSetups, type Template } from '@/engine/planner/sequence';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { PaperChoice } from '@/modules/pages';
+import { PaperChoice, TemplateFields } from '@/modules/pages';
+import { useTemplateDefaults } from '@/modules/planner';
 import { storeNotebook } from '@/services/storage/storeNotebook';
 
 import { checkedLabel, LabelFields, type NotebookLabel } from './LabelFields';
@@ -29,16 +31,23 @@ export function NewNotebookForm(): ReactElement {
     coverColor: COVER_COLORS[count % COVER_COLORS.length],
   });
   const [paper, setPaper] = useState<Paper>('lined');
+  const defaults = useTemplateDefaults();
+  const [template, setTemplate] = useState<Template>();
   const [pageSize, setPageSize] = useState<PageSize>(isTablet ? 'a4' : 'phone');
   const [landscape, setLandscape] = useState(false);
   const [status, setStatus] = useState<'editing' | 'refused' | 'creating'>('editing');
 
+  const choosePaper = (next: Paper): void => {
+    setPaper(next);
+    setTemplate(undefined);
+  };
   const create = (): void => {
     if (status === 'creating') return;
     const checked = checkedLabel(label);
     setStatus(checked ? 'creating' : 'refused');
     if (!checked) return;
-    const pages = [{ ...pageDimensions(pageSize, landscape), paper }];
+    const sheet = { ...pageDimensions(pageSize, landscape), paper };
+    const pages = template ? templateSetups(sheet, template) : [sheet];
     const contents = newNotebook({ ...checked, paperDefault: paper, pageSize }, pages);
     storeNotebook(contents).then(
       () => navigation.replace('Editor', { notebookId: contents.notebook.id }),
@@ -60,8 +69,9 @@ export function NewNotebookForm(): ReactElement {
     >
       <LabelFields value={label} submitted={status === 'refused'} onChange={setLabel} onSubmit={create} />
       <Labeled label={t('pages.paper')}>
-        <PaperChoice value={paper} onChange={setPaper} />
+        <PaperChoice value={template ? undefined : paper} onChange={choosePaper} />
       </Labeled>
+      <TemplateFields value={template} defaults={defaults} onChange={setTemplate} />
       <Labeled label={t('library.size')}>
         <SegmentedControl
           label={t('library.size')}

@@ -11,6 +11,7 @@ import { Typography } from '@/components/Typography';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Id } from '@/engine/model/ids';
 import type { Page } from '@/engine/model/page';
+import { sequenceEnd } from '@/engine/planner/sequence';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWatched } from '@/hooks/useWatched';
 import { useCurrentPage, useEditor } from '@/modules/notebook';
@@ -77,7 +78,11 @@ export function PageStrip({ columns, onPick }: Props): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={renderPage}
       />
-      <Button glyph="plus" label={t('pages.add')} onPress={() => setAddingAfter(current?.page)} />
+      <Button
+        glyph="plus"
+        label={t('pages.add')}
+        onPress={() => setAddingAfter(current && sequenceEnd(pages, current.page))}
+      />
       {actionsFor && <PageActionsSheet pageId={actionsFor} onClose={() => setActionsFor(undefined)} />}
       {addingAfter && <AddPageSheet after={addingAfter} onClose={() => setAddingAfter(undefined)} />}
     </>

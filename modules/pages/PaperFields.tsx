@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Labeled } from '@/components/Labeled';
@@ -9,19 +9,30 @@ import type { Page } from '@/engine/model/page';
 
 import { PaperChoice } from './PaperChoice';
 
-export type PaperLook = Pick<Page, 'paper' | 'paperColor' | 'spacing'>;
+export type PaperLook = Pick<Page, 'paper' | 'paperColor' | 'spacing' | 'templateKind' | 'templateDate'>;
 
 interface Props {
   readonly value: PaperLook;
   readonly onChange: (change: Partial<PaperLook>) => void;
+  /** Shown under the papers, as further choices. */
+  readonly children?: ReactNode;
 }
 
-export function PaperFields({ value: { paper, paperColor, spacing }, onChange }: Props): ReactElement {
+export function PaperFields({
+  value: { paper, paperColor, spacing, templateKind },
+  onChange,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
     <>
-      <PaperChoice value={paper} paperColor={paperColor} onChange={(next) => onChange({ paper: next })} />
+      <PaperChoice
+        value={templateKind ? undefined : paper}
+        paperColor={paperColor}
+        onChange={(next) => onChange({ paper: next, templateKind: undefined, templateDate: undefined })}
+      />
+      {children}
       <Labeled label={t('pages.paperColor')}>
         <SegmentedControl
           label={t('pages.paperColor')}
@@ -30,7 +41,7 @@ export function PaperFields({ value: { paper, paperColor, spacing }, onChange }:
           onChange={(next) => onChange({ paperColor: next })}
         />
       </Labeled>
-      {paper !== 'blank' && (
+      {(templateKind || paper !== 'blank') && (
         <SliderField
           label={t('pages.spacing')}
           value={spacing}

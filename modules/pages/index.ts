@@ -5,6 +5,7 @@ import { PaperSheet } from './PaperSheet';
 
 export { PageRail, PageStripButton } from './PageRail';
 export { PaperChoice } from './PaperChoice';
+export { TemplateFields } from './TemplateFields';
 
 const useHasPaper = (): boolean => !useCurrentPage()?.page.pdfPageNo;
 

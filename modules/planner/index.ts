@@ -1,0 +1,4 @@
+export { plannerSlice } from './plannerSlice';
+export { StartDayField } from './StartDayField';
+export { useTemplateDefaults } from './useTemplateDefaults';
+export { WeekStartPanel } from './WeekStartPanel';
