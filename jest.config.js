@@ -23,6 +23,9 @@ const TRANSPILED = [
   'yocto-queue',
 ];
 
+// The PDF host runs in a Worker or a web view, never on React Native, so its tests run on plain Node.
+const PDF_HOST = '<rootDir>/services/pdf/host';
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/bench'],
@@ -36,6 +39,7 @@ const phone = (platform) => ({
   testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
   setupFiles: ['<rootDir>/testing/phoneSetup.js'],
   resolver: '<rootDir>/testing/phoneResolver.js',
+  testPathIgnorePatterns: [PDF_HOST],
   testMatch: ['<rootDir>/{app,modules,canvas,components,hooks,services}/**/__tests__/*.test.{ts,tsx}'],
 });
 
@@ -47,7 +51,10 @@ module.exports = {
       displayName: 'engine',
       testEnvironment: 'node',
       setupFiles: ['<rootDir>/testing/seed.js'],
-      testMatch: ['<rootDir>/{engine,constants,locales}/**/__tests__/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{engine,constants,locales}/**/__tests__/*.test.ts',
+        `${PDF_HOST}/__tests__/*.test.ts`,
+      ],
     },
     phone('ios'),
     phone('android'),

@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { NoticeBar } from '@/components/NoticeBar';
+import { PdfHostView } from '@/services/pdf/connection';
 
 import { Navigation } from './Navigation';
 import { StorageGate } from './StorageGate';
@@ -24,6 +25,7 @@ export function Root(): ReactElement {
               <StorageGate>
                 <Navigation />
                 <NoticeBar />
+                <PdfHostView />
               </StorageGate>
             </Themed>
           </PersistGate>

@@ -31,6 +31,7 @@ export const pointsOf = (pixels: Rect, scale: number): Rect => ({
 export class Raster {
   readonly surface: SkSurface;
   readonly canvas: SkCanvas;
+  private disposed = false;
 
   constructor(
     readonly pixels: Rect,
@@ -57,7 +58,7 @@ export class Raster {
     if (clear) canvas.clear(TRANSPARENT);
     canvas.translate(-this.pixels.minX, -this.pixels.minY);
     canvas.scale(scale, scale);
-    return { canvas, rect: pointsOf(area, scale), scale };
+    return { canvas, rect: pointsOf(area, scale), scale, isWanted: () => !this.disposed };
   }
 
   end(): void {
@@ -80,6 +81,7 @@ export class Raster {
   }
 
   dispose(): void {
+    this.disposed = true;
     this.surface.dispose();
   }
 }

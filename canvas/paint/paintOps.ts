@@ -4,10 +4,11 @@ import { invert, mapRect, scaleOf } from '@/engine/geometry/matrix';
 import { imagePainter } from '../images/imagePainter';
 import type { OpPainter, PaintTarget } from './painter';
 import { pathPainter } from './pathPainter';
+import { pdfPagePainter } from './pdfPagePainter';
 import { toSkMatrix } from './skiaValues';
 
-const inside = ({ matrix }: GroupOp, { canvas, rect, scale }: PaintTarget): PaintTarget => ({
-  canvas,
+const inside = ({ matrix }: GroupOp, { rect, scale, ...rest }: PaintTarget): PaintTarget => ({
+  ...rest,
   rect: mapRect(invert(matrix), rect),
   scale: scale * scaleOf(matrix),
 });
@@ -26,6 +27,7 @@ const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
   fill: pathPainter,
   line: pathPainter,
   image: imagePainter,
+  pdfPage: pdfPagePainter,
   group: groupPainter,
 };
 

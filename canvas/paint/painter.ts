@@ -10,6 +10,8 @@ export interface PaintTarget {
   readonly rect: Rect;
   /** Pixels a point. */
   readonly scale: number;
+  /** False once the pixels have been thrown away, so that loading for them can be dropped. */
+  isWanted(): boolean;
 }
 
 export interface OpPainter<Op extends DrawOp> {

@@ -1,0 +1,115 @@
+import { PDFDocument, PDFHeader, PDFHexString, PDFStreamWriter, type PDFRef } from '@cantoo/pdf-lib';
+
+import { mapRect, type Matrix } from '@/engine/geometry/matrix';
+
+import type { PlainCopy } from '../host/plainCopy';
+import type { Surroundings } from '../host/surroundings';
+import type { ExportLink, ExportOp, ExportPlan, PageMarks } from '../protocol';
+import { ContentWriter } from './ContentWriter';
+import { dropPages } from './dropPages';
+import { Embedder } from './Embedder';
+import { collectGarbage, copyOf, dictAt, itemsAt, update } from './objects';
+import { arrangePages, type OutputPage } from './pageTree';
+import { pruneResources } from './pruneResources';
+import { hex, matrixSyntax } from './syntax';
+
+/** Far more than pdf-lib's default, with which a file of many small objects grows by a quarter. */
+const OBJECTS_A_STREAM = 1000;
+
+/** An address in a PDF is ASCII, and in hex its brackets need no escaping. */
+const asciiUri = (url: string): PDFHexString =>
+  PDFHexString.of(
+    url.replace(/[^ -~]+/g, encodeURIComponent).replace(/./g, (character) => hex(character.charCodeAt(0), 2)),
+  );
+
+/** A PDF in the making: the source's own pages, rearranged in place, with marks laid over them. */
+export class ExportFile {
+  readonly embedder: Embedder;
+  private readonly pages: readonly OutputPage[];
+
+  private constructor(
+    readonly plan: ExportPlan,
+    private readonly document: PDFDocument,
+    private readonly source: PlainCopy | undefined,
+    surroundings: Surroundings,
+  ) {
+    this.pages = arrangePages(document, plan, source);
+    this.embedder = new Embedder(document, surroundings);
+    if (!source) document.setTitle(plan.title);
+  }
+
+  static async begin(
+    plan: ExportPlan,
+    source: PlainCopy | undefined,
+    surroundings: Surroundings,
+  ): Promise<ExportFile> {
+    const document = source?.document ?? (await PDFDocument.create({ updateMetadata: false }));
+    return new ExportFile(plan, document, source, surroundings);
+  }
+
+  /** `toPdf` places the marks on a page of the source. */
+  async mark(index: number, { ops, links }: PageMarks, toPdf?: Matrix): Promise<void> {
+    const { dict } = this.pages[index];
+    const matrix = toPdf ?? [1, 0, 0, -1, 0, this.plan.pages[index].height];
+    if (ops.length) await this.draw(index, ops, matrix);
+    if (links.length)
+      update(dict, { Annots: [...itemsAt(dict, 'Annots'), ...links.map((link) => this.link(link, matrix))] });
+  }
+
+  async finish(): Promise<Uint8Array> {
+    const { context, catalog } = this.document;
+    this.embedder.writeFonts();
+    const hasDropped = this.source && dropPages(catalog, this.source.pageRefs, this.pages);
+    collectGarbage(context, hasDropped ? pruneResources : undefined);
+    // Blend modes and object streams need a later version than an old source may state.
+    if (context.header.getVersionString() < '1.7') context.header = PDFHeader.forVersion(1, 7);
+    return PDFStreamWriter.forContext(context, Infinity, true, OBJECTS_A_STREAM).serializeToBuffer();
+  }
+
+  /** The marks are a form with its own resources, so that no name of theirs can clash with the page's. */
+  private async draw(index: number, ops: readonly ExportOp[], matrix: Matrix): Promise<void> {
+    const { context } = this.document;
+    const { dict } = this.pages[index];
+    const { width, height } = this.plan.pages[index];
+    const writer = new ContentWriter(this.embedder);
+    const marks = context.register(
+      context.flateStream(await writer.write(ops), {
+        Type: 'XObject',
+        Subtype: 'Form',
+        BBox: [0, 0, width, height],
+        Resources: writer.resources,
+      }),
+    );
+    const Resources = copyOf(context, dictAt(dict, 'Resources'));
+    const XObject = copyOf(context, dictAt(Resources, 'XObject'));
+    const name = `Marks${marks.objectNumber}`;
+    update(XObject, { [name]: marks });
+    update(Resources, { XObject });
+
+    const stream = (text: string): PDFRef => context.register(context.stream(text));
+    const after = stream(`\nQ q ${matrixSyntax(matrix)} cm /${name} Do Q\n`);
+    update(dict, {
+      Resources,
+      Contents: [stream('q\n'), ...itemsAt(dict, 'Contents'), after],
+      Thumb: undefined,
+    });
+  }
+
+  private link({ rect, target }: ExportLink, matrix: Matrix): PDFRef {
+    const { context } = this.document;
+    const { minX, minY, maxX, maxY } = mapRect(matrix, rect);
+    const leads =
+      typeof target === 'string'
+        ? { A: { S: 'URI', URI: asciiUri(target) } }
+        : { Dest: [this.pages[target].ref, 'Fit'] };
+    return context.register(
+      context.obj({
+        Type: 'Annot',
+        Subtype: 'Link',
+        Rect: [minX, minY, maxX, maxY],
+        Border: [0, 0, 0],
+        ...leads,
+      }),
+    );
+  }
+}
