@@ -5,6 +5,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { colorsSlice } from '@/modules/colors';
 import { eraserSlice } from '@/modules/eraser';
+import { exportSlice } from '@/modules/export';
 import { fontsSlice } from '@/modules/fonts';
 import { librarySlice } from '@/modules/library';
 import { toolSlice } from '@/modules/notebook';
@@ -20,6 +21,7 @@ const REMEMBERED = [
   pensSlice,
   fontsSlice,
   eraserSlice,
+  exportSlice,
 ] as const;
 
 const reducer = combineSlices(

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
+import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
 import { WeekStartPanel } from '@/modules/planner';
 import { AppearancePanel } from '@/modules/preferences';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
       <AppearancePanel />
       <WeekStartPanel />
       <FontsPanel />
+      <ExportDefaultsPanel />
     </Screen>
   );
 }

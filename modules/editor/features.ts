@@ -2,6 +2,7 @@ import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
+import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
 
 import { readFeature } from './readFeature';
@@ -13,6 +14,7 @@ export const FEATURES: readonly EditorFeature[] = [
   eraserFeature,
   readFeature,
   pagesFeature,
+  pdfFeature,
   exportFeature,
 ];
 

@@ -1,2 +1,2 @@
 export { OpenFileButton } from './OpenFileButton';
-export { shareNotebookFile } from './shareNotebookFile';
+export { fileNameFor, shareNotebookFile } from './shareNotebookFile';

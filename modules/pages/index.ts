@@ -4,6 +4,7 @@ import { EndOfPages } from './EndOfPages';
 import { PaperSheet } from './PaperSheet';
 
 export { PageRail, PageStripButton } from './PageRail';
+export { PageStrip } from './PageStrip';
 export { PaperChoice } from './PaperChoice';
 export { TemplateFields } from './TemplateFields';
 

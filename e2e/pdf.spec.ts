@@ -1,0 +1,113 @@
+import { degrees, PDFString } from '@cantoo/pdf-lib';
+
+import { aPdf } from '../testing/pdfs';
+import { closeSheet, control, expect, pageReady, press, reopen, test } from './support/app';
+import { importPdf, pickPdf } from './support/pdf';
+import { expectInk, expectNoInk } from './support/pixels';
+import { draw, line } from './support/pointers';
+
+const TITLE_LINE = [50, 80, 220, 25];
+const isTinted = (red, green, blue) => red > 200 && green > 180 && blue < 200;
+
+async function goToPage(page, number) {
+  await press(page, 'More');
+  await press(page, 'Go to page');
+  await control(page, 'textbox', 'Page number').fill(String(number));
+  await press(page, 'Go');
+  await pageReady(page, number);
+}
+
+test('a PDF shows under the ink, and its links, outline and page numbers lead through it', async ({
+  page,
+  context,
+}) => {
+  await context.route('https://example.com/**', (route) => route.fulfill({ body: 'Notes' }));
+  const pdf = await aPdf(40, ({ context: objects }, pages) => {
+    pages[35].setRotation(degrees(90));
+    const A = { S: 'URI', URI: PDFString.of('file:///notes.txt') };
+    pages[0].node.addAnnot(
+      objects.register(objects.obj({ Subtype: 'Link', Rect: [250, 160, 350, 200], Border: [0, 0, 0], A })),
+    );
+  });
+  await importPdf(page, pdf);
+  await expect(control(page, 'heading', 'Course')).toBeVisible();
+  await expectInk(page, TITLE_LINE);
+
+  // With a pen chosen, a link takes ink like any other spot. The eraser takes the ink and leaves the print.
+  await draw(page, line([100, 220], [104, 220], 2));
+  await expectInk(page, [95, 215, 15, 10]);
+  await expect(page.getByText('1 of 40')).toBeVisible();
+  await press(page, 'Eraser');
+  await draw(page, [...line([40, 92], [280, 92]), ...line([120, 220], [90, 220])]);
+  await expectNoInk(page, [95, 215, 15, 10]);
+  await expectInk(page, TITLE_LINE);
+
+  await press(page, 'Read');
+  const [website] = await Promise.all([context.waitForEvent('page'), draw(page, [[100, 320]])]);
+  await expect(website).toHaveURL('https://example.com/notes');
+  await website.close();
+  await draw(page, [[300, 320]]);
+  await expect(page.getByText('Only web and email links can be opened')).toBeVisible();
+
+  await draw(page, [[100, 220]]);
+  await expect(page.getByTestId('page-40')).toBeInViewport();
+  await press(page, 'Return to page 1');
+  await expect(page.getByText('1 of 40')).toBeVisible();
+
+  await press(page, 'More');
+  await press(page, 'Outline');
+  await page.getByRole('button', { name: /^Chapter 3\b/ }).click();
+  await expect(page.getByText('3 of 40')).toBeVisible();
+
+  // Import guessed this page's size.
+  await goToPage(page, 36);
+  await expect(page.getByTestId('page-36')).toHaveCSS('width', '500px');
+  await reopen(page, 36);
+  await expectInk(page, [395, 50, 25, 220], { number: 36 });
+});
+
+test('the highlighter snaps to a line of text, unless that is switched off', async ({ page }) => {
+  await importPdf(page, await aPdf(1));
+  await press(page, 'Highlighter');
+  await expectInk(page, TITLE_LINE);
+  const slanted = line([20, 86], [330, 102]);
+  const pastTheText = [285, 90, 40, 20];
+  await draw(page, slanted);
+  await expectInk(page, [60, 98, 20, 4], { matches: isTinted });
+  await expectNoInk(page, pastTheText, { matches: isTinted });
+
+  await press(page, 'Highlighter');
+  await page.getByRole('switch', { name: /^Snap to PDF text/ }).click();
+  await closeSheet(page);
+  await draw(page, slanted);
+  await expectInk(page, pastTheText, { matches: isTinted });
+});
+
+test('a file that cannot be opened says why and leaves no notebook; a protected one asks', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await pickPdf(page, Buffer.from('Shopping list'));
+  await expect(page.getByText("This file isn't a PDF")).toBeVisible();
+  await pickPdf(page, (await aPdf()).subarray(0, 200));
+  await expect(page.getByText("This PDF is damaged and can't be read")).toBeVisible();
+  await expect(page.getByText('No notebooks yet')).toBeVisible();
+
+  const unlock = async (password) => {
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await press(page, 'Unlock');
+  };
+  await pickPdf(
+    page,
+    await aPdf(1, (document) => document.encrypt({ userPassword: 'sesame', ownerPassword: 'owner' })),
+  );
+  await unlock('open');
+  await expect(page.getByText("That password doesn't open this PDF")).toBeVisible();
+  await unlock('sesame');
+  await pageReady(page);
+  await expectInk(page, TITLE_LINE);
+
+  await page.reload();
+  await unlock('sesame');
+  await expectInk(page, TITLE_LINE);
+});
