@@ -2,6 +2,7 @@ import { subjectOf, type Change } from '@/engine/document/change';
 import type { NotebookDocument } from '@/engine/document/NotebookDocument';
 import { Signal, Watched, type Unsubscribe } from '@/engine/events';
 import type { Point } from '@/engine/geometry/point';
+import type { PalmGuard } from '@/engine/input/PalmGuard';
 import { PointerRouter } from '@/engine/input/PointerRouter';
 import type { Id } from '@/engine/model/ids';
 import type { Page } from '@/engine/model/page';
@@ -38,8 +39,10 @@ export class Stage implements ToolHost {
   constructor(
     readonly document: NotebookDocument,
     private readonly start?: Bookmark,
+    palmGuard?: PalmGuard,
   ) {
-    this.input = new PointerRouter(this.camera, (pageId) => this.pages.get(pageId)?.tiles !== undefined);
+    const isLoaded = (pageId: Id): boolean => this.pages.get(pageId)?.tiles !== undefined;
+    this.input = new PointerRouter(this.camera, document, isLoaded, palmGuard);
     this.camera.setLayout(new PageLayout(document.pages.get()));
   }
 

@@ -81,7 +81,11 @@ export function listenToPointers(element: HTMLElement, sink: PointerSink): () =>
 
   const local = { passive: false, signal: listening.signal };
   element.addEventListener('pointerenter', measure, local);
-  element.addEventListener('pointerleave', () => sink.hover(), local);
+  element.addEventListener(
+    'pointerleave',
+    ({ pointerType }) => pointerType !== 'touch' && sink.hover(),
+    local,
+  );
   element.addEventListener('contextmenu', (event) => event.preventDefault(), local);
   // Without this a tap's click would take the focus from a text box, and iPadOS would scribble or select.
   element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault(), local);

@@ -8,60 +8,74 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Contact, PointerSink } from '@/engine/input/pointer';
-import type { Device } from '@/engine/tools/tool';
-
-type Phase = 'down' | 'move' | 'up' | 'cancel' | 'hover';
+import type { PointerSink } from '@/engine/input/pointer';
+import { TouchRelay, type TouchReport } from '@/engine/input/TouchRelay';
 
 interface Stylus {
   readonly pressure: number;
   readonly altitudeAngle: number;
 }
 
-const UPRIGHT: Stylus = { pressure: 0.5, altitudeAngle: Math.PI / 2 };
+/** iOS reports a touch before its pressure, and a pen that is just landing presses lightly. */
+const LANDING: Stylus = { pressure: 0.1, altitudeAngle: Math.PI / 2 };
+const HOVER_ID = -1;
+const TOOLS: Partial<Record<PointerType, TouchReport['tool']>> = {
+  [PointerType.TOUCH]: 'touch',
+  [PointerType.STYLUS]: 'pen',
+  [PointerType.MOUSE]: 'mouse',
+};
 
-function contactOf(id: number, x: number, y: number, type: PointerType, stylus: Stylus): Contact {
+function reportOf(
+  phase: TouchReport['phase'],
+  { id, x, y }: { id: number; x: number; y: number },
+  type: PointerType,
+  stylus: Stylus,
+): TouchReport {
   'worklet';
-  const device: Device = type === PointerType.STYLUS ? 'pen' : type === PointerType.MOUSE ? 'mouse' : 'touch';
   const tilt = 90 - (stylus.altitudeAngle * 180) / Math.PI;
+  // iOS divides by the greatest force, which gives NaN for a stylus that senses none.
+  const pressure = Math.min(1, stylus.pressure || 0);
   // The events carry no time, so each is stamped here on the UI thread, before any wait for the JS thread.
-  const sample = { x, y, pressure: stylus.pressure, tilt, time: performance.now(), constrained: false };
-  return { id, device, intent: 'write', sample };
+  const sample = { x, y, pressure, tilt, time: performance.now(), constrained: false };
+  return { phase, id, tool: TOOLS[type] ?? 'other', sample };
 }
 
 /** Forwards every touch on a phone to the JS thread. */
 export function usePointerGesture(sink: PointerSink): ComposedGesture {
   // Touch events tell the pointers apart, but only the pan's own events carry pressure and tilt.
-  const stylus = useSharedValue(UPRIGHT);
+  const stylus = useSharedValue(LANDING);
 
   return useMemo(() => {
-    const deliver = (phase: Phase, contact: Contact): void => {
-      if (phase === 'down') sink.down(contact);
-      else if (phase === 'move') sink.move(contact.id, [contact.sample]);
-      else if (phase === 'up') sink.up(contact.id, contact.sample);
-      else if (phase === 'cancel') sink.cancel(contact.id);
-      else sink.hover(contact);
-    };
+    const { report } = new TouchRelay(sink);
     const leave = (): void => sink.hover();
-    const forward = (phase: Phase, { changedTouches, pointerType }: GestureTouchEvent): void => {
+    const forward = (
+      phase: TouchReport['phase'],
+      { changedTouches, pointerType }: GestureTouchEvent,
+    ): void => {
       'worklet';
-      for (const { id, x, y } of changedTouches) {
-        scheduleOnRN(deliver, phase, contactOf(id, x, y, pointerType, stylus.get()));
-      }
+      for (const touch of changedTouches)
+        scheduleOnRN(report, reportOf(phase, touch, pointerType, stylus.get()));
+    };
+    const feel = ({ stylusData }: { stylusData?: Stylus }): void => {
+      'worklet';
+      stylus.set(stylusData ?? LANDING);
+    };
+    const hoverAt = ({ x, y, pointerType }: { x: number; y: number; pointerType: PointerType }): void => {
+      'worklet';
+      scheduleOnRN(report, reportOf('hover', { id: HOVER_ID, x, y }, pointerType, LANDING));
     };
 
     const touches = Gesture.Pan()
       .minDistance(0)
-      .onBegin(({ stylusData }) => stylus.set(stylusData ?? UPRIGHT))
-      .onUpdate(({ stylusData }) => stylus.set(stylusData ?? UPRIGHT))
+      .onBegin(feel)
+      .onUpdate(feel)
+      .onFinalize(() => stylus.set(LANDING))
       .onTouchesDown((event) => forward('down', event))
       .onTouchesMove((event) => forward('move', event))
       .onTouchesUp((event) => forward('up', event))
       .onTouchesCancelled((event) => forward('cancel', event));
     const hover = Gesture.Hover()
-      .onUpdate(({ x, y, pointerType }) =>
-        scheduleOnRN(deliver, 'hover', contactOf(-1, x, y, pointerType, UPRIGHT)),
-      )
+      .onUpdate(hoverAt)
       .onFinalize(() => scheduleOnRN(leave));
     return Gesture.Simultaneous(touches, hover);
   }, [sink, stylus]);

@@ -48,9 +48,10 @@ export class History {
     this.publish();
   }
 
-  /** Forgets the newest step if it has this key, as though it had never been made. */
+  /** Forgets the newest step if it has this key, or is it, as though it had never been made. */
   withdraw(key: StepKey): Step | undefined {
-    if (this.done.at(-1)?.key !== key) return undefined;
+    const last = this.done.at(-1);
+    if (last !== key && last?.key !== key) return undefined;
     const step = this.done.pop();
     this.undone = this.displaced;
     this.displaced = [];

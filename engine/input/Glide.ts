@@ -33,17 +33,23 @@ export class Glide {
     const step = (now: number): void => {
       const decay = Math.exp(-(now - (previous ?? now)) / DECAY_MS);
       previous = now;
+      const before = this.camera.pose.get();
       this.camera.panBy(vx * DECAY_MS * (1 - decay), vy * DECAY_MS * (1 - decay));
-      vx *= decay;
-      vy *= decay;
-      if (Math.hypot(vx, vy) > RESTING_SPEED) this.frame = requestAnimationFrame(step);
+      const after = this.camera.pose.get();
+      // A direction that has met the edge of the pages is spent.
+      vx *= decay < 1 && after.x === before.x ? 0 : decay;
+      vy *= decay < 1 && after.y === before.y ? 0 : decay;
+      this.frame = Math.hypot(vx, vy) > RESTING_SPEED ? requestAnimationFrame(step) : undefined;
     };
     this.frame = requestAnimationFrame(step);
   }
 
-  stop(): void {
+  /** Says whether the pages were gliding. */
+  stop(): boolean {
+    const wasGliding = this.frame !== undefined;
     if (this.frame !== undefined) cancelAnimationFrame(this.frame);
     this.frame = undefined;
     this.recent = [];
+    return wasGliding;
   }
 }

@@ -2,7 +2,9 @@ import { distance, midpoint, type Point } from '../geometry/point';
 import type { Sample } from '../tools/tool';
 import type { Camera, Pose } from '../view/Camera';
 import type { Glide } from './Glide';
+import type { Contact } from './pointer';
 
+/** How far a pointer may slip in a tap, and how far two may close or part. */
 const TAP_SLOP = 10;
 const TAP_MS = 350;
 
@@ -10,15 +12,19 @@ const TAP_MS = 350;
 export class PanGesture {
   /** How far the drag has gone on past the end of the last page. */
   pull = 0;
-  private readonly pointers = new Map<number, { start: Point; at: Point }>();
+  /** The view has followed each as far as `at`. */
+  private readonly pointers = new Map<number, { start: Point; at: Point; latest: Point }>();
   private readonly startPose: Pose;
   private mostPointers = 0;
   private moved = false;
+  private frozen = false;
+  private cancelled = false;
 
   constructor(
     private readonly camera: Camera,
     private readonly glide: Glide,
-    private readonly startTime: number,
+    readonly first: Contact,
+    private readonly stoppedGlide = false,
   ) {
     this.startPose = camera.pose.get();
   }
@@ -32,15 +38,16 @@ export class PanGesture {
   }
 
   add(id: number, at: Point, start: Point = at): void {
-    this.pointers.set(id, { start, at });
+    this.pointers.set(id, { start, at, latest: at });
     this.moved ||= distance(start, at) > TAP_SLOP;
     this.mostPointers = Math.max(this.mostPointers, this.pointers.size);
   }
 
   move(id: number, sample: Sample): void {
     const pointer = this.pointers.get(id);
-    if (!pointer) return;
-    this.moved ||= distance(pointer.start, sample) > TAP_SLOP;
+    if (!pointer || this.frozen) return;
+    pointer.latest = sample;
+    this.moved ||= distance(pointer.start, sample) > TAP_SLOP || this.spread() > TAP_SLOP;
     if (!this.moved) return;
     const before = this.span();
     pointer.at = sample;
@@ -55,13 +62,27 @@ export class PanGesture {
     this.glide.track(dx, dy, sample.time);
   }
 
-  remove(id: number): void {
+  lift(id: number, at: Point): void {
+    this.moved ||= distance(this.pointers.get(id)?.start ?? at, at) > TAP_SLOP;
     this.pointers.delete(id);
+  }
+
+  cancel(id: number): void {
+    if (this.pointers.delete(id)) this.cancelled = true;
+  }
+
+  /** Stops following the pointers, which have turned out to be a palm. */
+  freeze(): void {
+    this.frozen = true;
+    this.pull = 0;
+    this.glide.stop();
   }
 
   /** How many fingers tapped, or 0 if this was no tap. */
   tapCount(time: number): number {
-    return !this.moved && time - this.startTime <= TAP_MS ? this.mostPointers : 0;
+    const isTap = !this.moved && !this.frozen && !this.cancelled && time - this.first.sample.time <= TAP_MS;
+    // One finger that only caught the gliding pages is not aimed at what is on them.
+    return isTap && !(this.stoppedGlide && this.mostPointers === 1) ? this.mostPointers : 0;
   }
 
   get isPinch(): boolean {
@@ -70,7 +91,14 @@ export class PanGesture {
 
   /** Puts the view back, for a pan that turned out to be a palm. */
   revert(): void {
+    if (!this.moved) return;
+    this.glide.stop();
     this.camera.moveTo(this.startPose);
+  }
+
+  private spread(): number {
+    const [first, second = first] = this.pointers.values();
+    return Math.abs(distance(first.latest, second.latest) - distance(first.start, second.start));
   }
 
   private span(): { center: Point; size: number } {

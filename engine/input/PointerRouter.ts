@@ -1,29 +1,26 @@
+import type { NotebookDocument } from '../document/NotebookDocument';
 import { Signal, Watched } from '../events';
-import { distance, type Point } from '../geometry/point';
+import type { Point } from '../geometry/point';
 import { contains, inflate } from '../geometry/rect';
 import type { Id } from '../model/ids';
 import { pageRect, type Page } from '../model/page';
 import type { Sample, Tool } from '../tools/tool';
 import type { Camera } from '../view/Camera';
 import type { PageSlot } from '../view/PageLayout';
+import { Drag, type Movable } from './Drag';
 import { Glide } from './Glide';
+import { PalmGuard } from './PalmGuard';
 import { PanGesture } from './PanGesture';
 import type { Contact, PointerSink } from './pointer';
+import { Writing } from './Writing';
 
-const PALM_GUARD_MS = 500;
 /** A second finger that lands this soon, or before the first has gone far, makes the two a pan. */
-const SECOND_FINGER = { ms: 250, distance: 24 };
+const SECOND_FINGER = { ms: 250, reach: 24 };
+/** A palm that touches and lifts again leaves a mark no longer than this, in pixels. */
+const PALM_MARK_REACH = 48;
 /** How far outside a page, in points, a stroke may begin. */
 const PAGE_REACH = 8;
 export const PULL_TO_ADD = 110;
-
-interface Writer {
-  readonly contact: Contact;
-  readonly tool: Tool;
-  readonly slot: PageSlot;
-  last: Sample;
-  constrainedBy?: number;
-}
 
 export interface PageTap {
   readonly page: Page;
@@ -32,7 +29,7 @@ export interface PageTap {
   answered?: boolean;
 }
 
-/** Decides what each pointer does: write with the tool, pan and zoom, tap, or nothing because it is a palm. */
+/** Decides what each pointer does: write, move a thing, pan and zoom, tap, or nothing because it is a palm. */
 export class PointerRouter implements PointerSink {
   /** With none, nothing writes and one pointer scrolls. */
   readonly tool = new Watched<Tool | undefined>(undefined);
@@ -42,77 +39,87 @@ export class PointerRouter implements PointerSink {
   readonly isWriting = new Watched(false);
   readonly pull = new Watched(0);
   readonly pulledPastEnd = new Signal();
-  readonly stylusSeen = new Signal();
   /** A tap by a pointer that does not write. */
   readonly tapped = new Signal<PageTap>();
   /** A tap by this many fingers, two or more. */
   readonly fingersTapped = new Signal<number>();
   private readonly glide: Glide;
-  private writer?: Writer;
+  private movables: readonly Movable[] = [];
+  private writing?: Writing;
+  private stepBeforeWriting?: object;
   private pan?: PanGesture;
-  private penNearUntil = -Infinity;
+  private drag?: Drag;
 
   constructor(
     private readonly camera: Camera,
+    private readonly document: NotebookDocument,
     private readonly isLoaded: (pageId: Id) => boolean,
+    readonly palmGuard = new PalmGuard(),
   ) {
     this.glide = new Glide(camera);
     this.tool.subscribe(() => this.stopWriting('finish'));
+    palmGuard.penLanded.subscribe(() => this.makeWayForPen());
+  }
+
+  /** Lets pointers take hold of `movable`, before anything added earlier, until the result is called. */
+  addMovable(movable: Movable): () => void {
+    this.movables = [movable, ...this.movables];
+    return () => void (this.movables = this.movables.filter((other) => other !== movable));
   }
 
   down(contact: Contact): void {
     const { id, device, sample } = contact;
-    if (device === 'pen') this.penLanded(sample.time);
-    else if (device === 'touch' && this.isPalm(sample.time)) return;
-    this.glide.stop();
-    if (this.writer) return this.joinWriter(this.writer, contact);
-    if (!this.pan && this.startWriting(contact)) return;
-    this.pan ??= new PanGesture(this.camera, this.glide, sample.time);
+    if (device === 'pen') this.palmGuard.land(id, sample.time);
+    else if (device === 'touch' && this.palmGuard.rejectsTouch(sample.time)) return;
+    const wasGliding = this.glide.stop();
+    if (this.writing) return this.joinWriting(this.writing, contact);
+    if (!this.pan && contact.intent !== 'pan' && (this.startDrag(contact) || this.startWriting(contact)))
+      return;
+    this.pan ??= new PanGesture(this.camera, this.glide, contact, wasGliding);
     this.pan.add(id, sample);
   }
 
   move(id: number, samples: readonly Sample[]): void {
-    const { writer, pan } = this;
+    const { writing, pan } = this;
     const last = samples[samples.length - 1];
-    if (writer?.contact.id === id) {
-      writer.last = last;
-      const onPage = (sample: Sample): Sample => this.onPage(writer, sample);
-      writer.tool.move(samples.map(onPage));
+    this.palmGuard.track(id, last.time);
+    this.drag?.move(id, last);
+    if (writing?.contact.id === id) {
+      writing.move(samples);
     } else if (pan?.has(id)) {
+      if (this.isPalm(pan.first, last.time)) pan.freeze();
       pan.move(id, last);
       this.pull.set(pan.pull);
     }
   }
 
   up(id: number, sample: Sample): void {
-    const { writer, pan } = this;
-    if (writer?.constrainedBy === id) writer.constrainedBy = undefined;
-    if (writer?.contact.id === id) {
-      writer.last = sample;
-      return this.stopWriting('finish');
+    const { writing, pan } = this;
+    this.palmGuard.track(id, sample.time);
+    this.release(id);
+    if (writing?.contact.id === id) {
+      writing.last = sample;
+      this.stopWriting('finish');
+      this.suspectMark(writing);
+    } else if (pan?.has(id)) {
+      if (this.isPalm(pan.first, sample.time)) pan.freeze();
+      pan.lift(id, sample);
+      if (pan.isOver) this.finishPan(pan, sample);
     }
-    if (!pan?.has(id)) return;
-    pan.remove(id);
-    if (!pan.isOver) return;
-    this.endPan();
-    const fingers = pan.tapCount(sample.time);
-    const slot = this.camera.slotAt(sample);
-    if (fingers > 1) this.fingersTapped.emit(fingers);
-    else if (fingers && slot) this.tapped.emit({ page: slot.page, point: this.camera.toPage(slot, sample) });
-    else if (pan.pull >= PULL_TO_ADD) this.pulledPastEnd.emit();
-    else if (!pan.isPinch) this.glide.release(sample.time);
   }
 
   cancel(id: number): void {
-    if (this.writer?.constrainedBy === id) this.writer.constrainedBy = undefined;
-    if (this.writer?.contact.id === id) this.stopWriting('cancel');
-    this.pan?.remove(id);
-    if (this.pan?.isOver) this.endPan();
+    this.release(id);
+    if (this.writing?.contact.id === id) this.stopWriting('cancel');
+    this.pan?.cancel(id);
+    if (this.pan?.isOver) this.endPan(this.pan);
   }
 
   hover(contact?: Contact): void {
-    if (contact?.device === 'pen') this.penIsNear(contact.sample.time);
-    if (this.writer) return;
+    if (!contact) this.palmGuard.leave();
+    if (contact?.device === 'pen') this.palmGuard.hover(contact.sample.time);
+    if (contact?.device === 'pen' && this.writing?.contact.device === 'touch') this.stopWriting('cancel');
+    if (this.writing) return;
     const slot = contact && this.writableSlotAt(contact.sample);
     const at = slot && {
       page: slot.page,
@@ -133,25 +140,48 @@ export class PointerRouter implements PointerSink {
 
   /** Keeps a stroke that is under way, for when the view goes. */
   dispose(): void {
+    const first = this.writing?.contact ?? this.pan?.first;
     this.stopWriting('finish');
     this.glide.stop();
+    if (first) this.cancel(first.id);
   }
 
-  private isPalm(time: number): boolean {
-    return this.writer?.contact.device === 'pen' || time < this.penNearUntil;
-  }
-
-  private penIsNear(time: number): void {
-    this.penNearUntil = time + PALM_GUARD_MS;
-    this.stylusSeen.emit();
+  private isPalm({ device }: Contact, time: number): boolean {
+    return device === 'touch' && this.palmGuard.rejectsTouch(time);
   }
 
   /** Whatever else was touching the screen when the pen landed was the palm. */
-  private penLanded(time: number): void {
-    this.stopWriting(this.writer?.contact.device === 'touch' ? 'cancel' : 'finish');
+  private makeWayForPen(): void {
+    this.stopWriting(this.writing?.contact.device === 'touch' ? 'cancel' : 'finish');
+    this.drag = undefined;
     this.pan?.revert();
-    this.endPan();
-    this.penIsNear(time);
+    if (this.pan) this.endPan(this.pan);
+  }
+
+  private release(id: number): void {
+    this.palmGuard.lift(id);
+    this.drag?.remove(id);
+    if (this.drag?.isOver) this.drag = undefined;
+    if (this.writing?.constrainedBy === id) this.writing.constrainedBy = undefined;
+  }
+
+  private writes({ device }: Contact): boolean {
+    return this.tool.get() !== undefined && (device !== 'touch' || this.fingerWrites.get());
+  }
+
+  private startDrag(contact: Contact): boolean {
+    // A finger that lands elsewhere lets go of the thing, so one hand can hold the ruler while the other draws.
+    if (!this.drag?.movable.grab(contact.sample, false)) this.drag = this.dragAt(contact);
+    this.drag?.add(contact.id, contact.sample);
+    return this.drag !== undefined;
+  }
+
+  private dragAt(contact: Contact): Drag | undefined {
+    for (const movable of this.movables) {
+      const follow = movable.grab(contact.sample, this.writes(contact));
+      if (follow) return new Drag(movable, follow);
+    }
+    return undefined;
   }
 
   private writableSlotAt(sample: Sample): PageSlot | undefined {
@@ -167,51 +197,65 @@ export class PointerRouter implements PointerSink {
   }
 
   private startWriting(contact: Contact): boolean {
-    const { device, intent, sample } = contact;
+    const { intent, sample } = contact;
     const chosen = this.tool.get();
-    const writes = device !== 'touch' || this.fingerWrites.get();
-    const slot = this.grippedSlotAt(sample) ?? (writes && this.writableSlotAt(sample));
-    if (!chosen || !slot || intent === 'pan') return false;
-    const tool = (intent === 'erase' && this.eraser.get()) || chosen;
-    this.writer = { contact, tool, slot, last: sample };
+    const slot = this.grippedSlotAt(sample) ?? (this.writes(contact) && this.writableSlotAt(sample));
+    if (!chosen || !slot) return false;
+    this.stepBeforeWriting = this.document.history.next('undo');
+    this.writing = new Writing(
+      contact,
+      (intent === 'erase' && this.eraser.get()) || chosen,
+      slot,
+      this.camera,
+    );
     this.isWriting.set(true);
-    tool.down(this.onPage(this.writer, sample), { page: slot.page, device });
+    this.writing.begin();
     return true;
   }
 
-  private joinWriter(writer: Writer, { id, sample }: Contact): void {
-    const first = writer.contact;
+  private joinWriting(writing: Writing, { id, sample }: Contact): void {
+    const first = writing.contact;
     if (first.device !== 'touch') return;
-    const justBegun =
-      sample.time - first.sample.time < SECOND_FINGER.ms ||
-      distance(first.sample, writer.last) < SECOND_FINGER.distance;
-    if (justBegun) {
+    if (sample.time - first.sample.time < SECOND_FINGER.ms || writing.reach < SECOND_FINGER.reach) {
       this.stopWriting('cancel');
-      this.pan = new PanGesture(this.camera, this.glide, first.sample.time);
-      this.pan.add(first.id, writer.last, first.sample);
+      this.pan = new PanGesture(this.camera, this.glide, first);
+      this.pan.add(first.id, writing.last, first.sample);
       this.pan.add(id, sample);
-    } else if (writer.tool.constrains?.()) {
-      writer.constrainedBy = id;
+    } else if (writing.tool.constrains?.()) {
+      writing.constrainedBy = id;
     }
   }
 
   private stopWriting(how: 'finish' | 'cancel'): void {
-    const { writer } = this;
-    if (!writer) return;
-    this.writer = undefined;
-    if (writer.contact.device === 'pen') this.penIsNear(writer.last.time);
-    if (how === 'finish') writer.tool.up(this.onPage(writer, writer.last));
-    else writer.tool.cancel();
+    const { writing } = this;
+    if (!writing) return;
+    this.writing = undefined;
+    if (how === 'finish') writing.finish();
+    else writing.tool.cancel();
     this.isWriting.set(false);
   }
 
-  private endPan(): void {
-    this.pan = undefined;
-    this.pull.set(0);
+  private suspectMark({ contact, reach, last }: Writing): void {
+    const step = this.document.history.next('undo');
+    if (contact.device !== 'touch' || reach > PALM_MARK_REACH || !step || step === this.stepBeforeWriting)
+      return;
+    this.palmGuard.suspect(last.time, () => this.document.rollBack(step));
   }
 
-  private onPage({ slot, constrainedBy }: Writer, sample: Sample): Sample {
-    const point = this.camera.toPage(this.camera.layout.slotOf(slot.page.id) ?? slot, sample);
-    return { ...sample, ...point, constrained: sample.constrained || constrainedBy !== undefined };
+  private finishPan(pan: PanGesture, sample: Sample): void {
+    this.endPan(pan);
+    const fingers = pan.tapCount(sample.time);
+    const slot = this.camera.slotAt(sample);
+    if (fingers > 1) this.fingersTapped.emit(fingers);
+    else if (fingers && slot) this.tapped.emit({ page: slot.page, point: this.camera.toPage(slot, sample) });
+    else if (pan.pull >= PULL_TO_ADD) this.pulledPastEnd.emit();
+    else if (!pan.isPinch) this.glide.release(sample.time);
+  }
+
+  private endPan(pan: PanGesture): void {
+    const { device, sample } = pan.first;
+    if (device === 'touch') this.palmGuard.suspect(sample.time, () => pan.revert());
+    this.pan = undefined;
+    this.pull.set(0);
   }
 }
