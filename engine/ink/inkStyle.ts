@@ -48,7 +48,7 @@ export const colorOn = (page: Pick<Page, 'paperColor'>, color: string): string =
 /** Multiplying leaves black print black. On dark paper it would show nothing, so there a fainter tint is laid on. */
 export function tintOn(
   page: Pick<Page, 'paperColor'>,
-  { isHighlighter, opacity }: InkStyle,
+  { isHighlighter, opacity }: Pick<InkStyle, 'isHighlighter' | 'opacity'>,
 ): { opacity: number; blend: Blend } {
   if (!isHighlighter) return { opacity, blend: 'normal' };
   return page.paperColor === 'dark'

@@ -1,10 +1,11 @@
 import type { ObjectKind } from './kind';
 import { mediaKind, type MediaObject } from './media';
 import { pictureKind, type PictureObject } from './picture';
+import { shapeKind, type ShapeObject } from './shape';
 import { strokeKind, type StrokeObject } from './stroke';
 import { textKind, type TextObject } from './text';
 
-export type CanvasObject = StrokeObject | TextObject | PictureObject | MediaObject;
+export type CanvasObject = StrokeObject | TextObject | ShapeObject | PictureObject | MediaObject;
 
 /** The database stores a kind as its position here, so this list only grows at its end. */
 export const KIND_NAMES = [
@@ -22,6 +23,7 @@ export const KIND_NAMES = [
 const KINDS = {
   stroke: strokeKind,
   text: textKind,
+  shape: shapeKind,
   image: pictureKind,
   gif: pictureKind,
   sticker: pictureKind,
