@@ -23,7 +23,11 @@ export async function aServer(t, settings = {}, packageRoot = aFolder()) {
     packageRoot,
   );
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
-  t.after(() => app.close());
+  t.after(() => {
+    // A download that is only just ending is not idle yet, and its connection would be kept alive.
+    app.server.closeAllConnections();
+    return app.close();
+  });
   const storedFiles = () =>
     readdirSync(join(context.settings.DATA_DIR, 'files'), { recursive: true, withFileTypes: true }).filter(
       (entry) => entry.isFile(),
