@@ -23,8 +23,9 @@ export async function followPdfLink({ document, stage }: Editor, link: PdfLink):
   jumpToPage(stage, page?.id, y);
 }
 
-export async function followTappedLink(editor: Editor, { page, point }: PageTap): Promise<void> {
-  const behind = await pdfBehind(editor.document.notebook.get(), page);
-  const link = behind && (await askHost('linkAt', ...behind, point));
+export async function followTappedLink(editor: Editor, tap: PageTap): Promise<void> {
+  const behind = await pdfBehind(editor.document.notebook.get(), tap.page);
+  // By now every other listener has had the tap, and what lies over the page goes first.
+  const link = behind && !tap.answered && (await askHost('linkAt', ...behind, tap.point));
   if (link) await followPdfLink(editor, link);
 }

@@ -12,9 +12,8 @@ import { pdfUnlocked, readPlacedPdfText } from '@/services/pdf/storedPdfs';
 
 function snapTo(lines: ReadonlyMap<Id, readonly Rect[]>): PenOptions['onFinish'] {
   return (stroke, page) => {
-    const { x, y, payload } = stroke;
-    const points = positionsOf(payload.points).map((point) => ({ x: x + point.x, y: y + point.y }));
-    const mark = snapToLine(points, lines.get(page.id) ?? []);
+    const { payload } = stroke;
+    const mark = snapToLine(positionsOf(payload.points, stroke), lines.get(page.id) ?? []);
     if (!mark) return undefined;
     const ends = [mark.from, mark.to].flatMap((end) => [end.x, end.y, 0.5, 0, 0]);
     return { ...stroke, ...strokeBody(ends, { ...payload, width: mark.width }) };

@@ -27,10 +27,10 @@ export class Pdfium {
     this.api.pdfium.wasmExports.free(pointer);
   }
 
-  withMemory<Result>(size: number, use: (pointer: number) => Result): Result {
+  withMemory<Result>(size: number, work: (pointer: number) => Result): Result {
     const pointer = this.allocate(size);
     try {
-      return use(pointer);
+      return work(pointer);
     } finally {
       this.free(pointer);
     }

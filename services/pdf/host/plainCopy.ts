@@ -15,9 +15,9 @@ export interface PlainCopy {
   readonly protection?: Protection;
 }
 
-function withPdf<Result>(pdf: OpenPdf, use: (pdf: OpenPdf) => Result): Result {
+function withPdf<Result>(pdf: OpenPdf, work: (pdf: OpenPdf) => Result): Result {
   try {
-    return use(pdf);
+    return work(pdf);
   } finally {
     pdf.close();
   }
