@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { colorsSlice } from '@/modules/colors';
+import { comfortSlice } from '@/modules/comfort';
 import { eraserSlice } from '@/modules/eraser';
 import { exportSlice } from '@/modules/export';
 import { fontsSlice } from '@/modules/fonts';
@@ -18,6 +19,7 @@ const REMEMBERED = [
   preferencesSlice,
   plannerSlice,
   colorsSlice,
+  comfortSlice,
   pensSlice,
   fontsSlice,
   eraserSlice,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
+import { ComfortPanel } from '@/modules/comfort';
 import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
 import { WeekStartPanel } from '@/modules/planner';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
       <AppearancePanel />
       <WeekStartPanel />
       <FontsPanel />
+      <ComfortPanel />
       <ExportDefaultsPanel />
     </Screen>
   );

@@ -3,17 +3,16 @@ import { PAPER_TONES } from '@/constants/paper';
 import type { DrawOp, LineOp } from '../drawing/ops';
 import { linePath, rectPath } from '../drawing/path';
 import { pageRect, type Page } from '../model/page';
-import { cornellSummaryRow, rulingOf, type Ruling } from './ruling';
+import { cornellSummaryRow, marginLineOf, rulingOf, type Ruling } from './ruling';
 
 const RULE_WIDTH = 0.5;
 const ACCENT_WIDTH = 0.9;
 const DOT_WIDTH = 1.7;
-const MARGIN_SHARE = 0.11;
-const CORNELL_CUE_SHARE = 0.3;
 
 function ruledDrawing(page: Page, ruling: Ruling): DrawOp[] {
   const { width, height } = page;
   const { rows, columns } = ruling;
+  const margin = marginLineOf(page) ?? 0;
   const tone = PAPER_TONES[page.paperColor];
   const rule = (path: number[]): LineOp => ({ type: 'line', path, color: tone.rule, width: RULE_WIDTH });
   const accent = (path: number[]): LineOp => ({
@@ -33,12 +32,11 @@ function ruledDrawing(page: Page, ruling: Ruling): DrawOp[] {
       return [...rows.map(across), ...columns.map(down)].map(rule);
     case 'cornell': {
       const summary = cornellSummaryRow(ruling);
-      const cue = width * CORNELL_CUE_SHARE;
-      const parts = [across(rows[0]), across(summary), linePath(cue, rows[0], cue, summary)];
+      const parts = [across(rows[0]), across(summary), linePath(margin, rows[0], margin, summary)];
       return [...rows.map(across).map(rule), ...parts.map(accent)];
     }
     default:
-      return [...rows.map(across).map(rule), accent(down(width * MARGIN_SHARE))];
+      return [...rows.map(across).map(rule), accent(down(margin))];
   }
 }
 

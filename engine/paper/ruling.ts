@@ -40,6 +40,14 @@ export function rulingOf({
   return { spacing, rows: steps(spacing * 3, height - spacing / 2, spacing), columns: [] };
 }
 
+const MARGIN_SHARES: Partial<Record<Page['paper'], number>> = { lined: 0.11, cornell: 0.3 };
+
+/** The x of the upright line at which writing begins, on paper that has one. */
+export function marginLineOf(page: Page): number | undefined {
+  const share = MARGIN_SHARES[page.paper];
+  return share && rulingOf(page) ? page.width * share : undefined;
+}
+
 /** The ruling that parts a Cornell page's notes from its summary. */
 export const cornellSummaryRow = ({ rows }: Ruling): number =>
   rows[Math.floor((rows.length - 1) * (1 - CORNELL_SUMMARY_SHARE))];

@@ -34,7 +34,7 @@ export interface PenOptions {
   readonly alwaysStraight?: boolean;
   readonly scribbleErases?: boolean;
   /** Given where a stroke begins, may return what moves each of its samples onto a guide. */
-  readonly guide?: (start: Point, page: Page) => ((point: Point) => Point) | undefined;
+  readonly guide?: (start: Point, page: Page, inkWidth: number) => ((point: Point) => Point) | undefined;
 }
 
 /** What a stroke has become, wherever the pointer goes next. */
@@ -67,7 +67,7 @@ export class PenTool implements Tool {
       page,
       builder,
       live: new LiveInk(this.host, page, pen),
-      guide: guide?.(sample, page),
+      guide: guide?.(sample, page, pen.width),
       last: sample,
     };
     this.stroke = stroke;

@@ -1,5 +1,6 @@
 export { default as bin } from './bin.json';
 export { default as colors } from './colors.json';
+export { default as comfort } from './comfort.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
 export { default as eraser } from './eraser.json';
@@ -12,4 +13,6 @@ export { default as pages } from './pages.json';
 export { default as pdf } from './pdf.json';
 export { default as pens } from './pens.json';
 export { default as planner } from './planner.json';
+export { default as ruler } from './ruler.json';
 export { default as settings } from './settings.json';
+export { default as zoomWindow } from './zoomWindow.json';

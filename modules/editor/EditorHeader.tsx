@@ -10,11 +10,13 @@ import { SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWatched } from '@/hooks/useWatched';
+import { useHandedRow } from '@/modules/comfort';
 import { travel, useCurrentPage, useEditor, type SheetEntry } from '@/modules/notebook';
 import { PageStripButton } from '@/modules/pages';
 
 import { HEADER, MENU } from './features';
 import { SheetButton } from './SheetButton';
+import { shortcutsEntry } from './ShortcutsSheet';
 import { ZoomControls } from './ZoomControls';
 
 function Heading(): ReactElement {
@@ -55,23 +57,28 @@ export function EditorHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const handed = useHandedRow();
   const [open, setOpen] = useState<SheetEntry | 'menu'>();
   const close = (): void => setOpen(undefined);
   return (
     <Row gap={0} style={styles.header}>
       <IconButton glyph="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Heading />
-      <TravelButton direction="undo" />
-      <TravelButton direction="redo" />
-      <PageStripButton />
-      {HEADER.map((entry) => (
-        <SheetButton key={entry.id} as="icon" entry={entry} onOpen={setOpen} />
-      ))}
-      <IconButton glyph="more-horizontal" label={t('editor.more')} onPress={() => setOpen('menu')} />
+      <Row gap={SPACE.xs} style={[styles.heading, handed]}>
+        <Heading />
+        <Row gap={0}>
+          <TravelButton direction="undo" />
+          <TravelButton direction="redo" />
+          <PageStripButton />
+          {HEADER.map((entry) => (
+            <SheetButton key={entry.id} as="icon" entry={entry} onOpen={setOpen} />
+          ))}
+          <IconButton glyph="more-horizontal" label={t('editor.more')} onPress={() => setOpen('menu')} />
+        </Row>
+      </Row>
       {open === 'menu' ? (
         <Sheet title={t('editor.more')} onClose={close}>
           <ZoomControls />
-          {MENU.map((entry) => (
+          {[...MENU, shortcutsEntry].map((entry) => (
             <SheetButton key={entry.id} as="row" entry={entry} onOpen={setOpen} />
           ))}
         </Sheet>

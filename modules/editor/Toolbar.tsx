@@ -8,10 +8,12 @@ import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { SPACE } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { StylusSwitch, useHandedRow } from '@/modules/comfort';
 import { toolChosen, type SheetEntry, type ToolEntry } from '@/modules/notebook';
 
 import { TOOLBAR } from './features';
 import { SheetButton } from './SheetButton';
+import { ToggleButton } from './ToggleButton';
 
 /** The height of the tools and the quick row together, with their margins. */
 export const TOOLBAR_ROOM = 124;
@@ -21,25 +23,31 @@ export function Toolbar({ chosen }: { readonly chosen?: ToolEntry }): ReactEleme
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isTablet = useIsTablet();
+  const handed = useHandedRow();
   const { bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState<SheetEntry | ToolEntry>();
   return (
     <View style={[styles.place, isTablet ? styles.top : [styles.bottom, { bottom: bottom + SPACE.sm }]]}>
-      <Pill label={t('editor.tools')}>
-        {TOOLBAR.map((entry) =>
-          'Controller' in entry ? (
-            <IconButton
-              key={entry.id}
-              glyph={entry.glyph}
-              label={t(entry.label)}
-              active={entry === chosen}
-              onPress={() => (entry === chosen ? setOpen(entry) : dispatch(toolChosen(entry.id)))}
-            />
-          ) : (
-            <SheetButton key={entry.id} as="icon" entry={entry} onOpen={setOpen} />
-          ),
-        )}
-      </Pill>
+      <View style={[styles.tools, handed]}>
+        <Pill label={t('editor.tools')}>
+          {TOOLBAR.map((entry) =>
+            'Controller' in entry ? (
+              <IconButton
+                key={entry.id}
+                glyph={entry.glyph}
+                label={t(entry.label)}
+                active={entry === chosen}
+                onPress={() => (entry === chosen ? setOpen(entry) : dispatch(toolChosen(entry.id)))}
+              />
+            ) : 'isOn' in entry ? (
+              <ToggleButton key={entry.id} entry={entry} />
+            ) : (
+              <SheetButton key={entry.id} as="icon" entry={entry} onOpen={setOpen} />
+            ),
+          )}
+        </Pill>
+        <StylusSwitch />
+      </View>
       {chosen?.QuickRow && <chosen.QuickRow />}
       {open?.Sheet && <open.Sheet onClose={() => setOpen(undefined)} />}
     </View>
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  tools: { maxWidth: '100%', gap: SPACE.xs, pointerEvents: 'box-none' },
   top: { top: SPACE.sm },
   bottom: { flexDirection: 'column-reverse' },
 });

@@ -11,11 +11,13 @@ import type { Id } from '@/engine/model/ids';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { themedStyles } from '@/hooks/useTheme';
 import { useSignal } from '@/hooks/useWatched';
+import { useHandedRow } from '@/modules/comfort';
 import { SaveWarning, selectChosenTool, toolsReset, useEditor, type ToolEntry } from '@/modules/notebook';
 import { PageRail } from '@/modules/pages';
 
 import { EditorHeader } from './EditorHeader';
 import { FEATURES, TOOLBAR } from './features';
+import { useEditorShortcuts } from './shortcuts';
 import { Toolbar, TOOLBAR_ROOM } from './Toolbar';
 import { useViewMemory } from './useViewMemory';
 
@@ -31,6 +33,8 @@ export function Workspace({ askedPageId }: { readonly askedPageId?: Id }): React
   const insets = useSafeAreaInsets();
   const chosenId = useSelector(selectChosenTool);
   const chosen = TOOLS.find(({ id }) => id === chosenId);
+  const handed = useHandedRow();
+  useEditorShortcuts();
   useViewMemory(editor, askedPageId);
   useEffect(() => () => void dispatch(toolsReset()), [dispatch]);
   useSignal(editor.stage.loadFailed, (error) =>
@@ -43,7 +47,7 @@ export function Workspace({ askedPageId }: { readonly askedPageId?: Id }): React
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <EditorHeader />
         <SaveWarning />
-        <View style={styles.beside}>
+        <View style={[styles.fill, handed]}>
           <PageRail />
           <View style={styles.desk}>
             <StageView
@@ -65,6 +69,5 @@ export function Workspace({ askedPageId }: { readonly askedPageId?: Id }): React
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.surface },
   fill: { flex: 1 },
-  beside: { flex: 1, flexDirection: 'row' },
   desk: { flex: 1, overflow: 'hidden', backgroundColor: palette.desk },
 }));

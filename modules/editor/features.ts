@@ -1,9 +1,12 @@
+import { comfortFeature } from '@/modules/comfort';
 import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
+import { rulerFeature } from '@/modules/ruler';
+import { zoomWindowFeature } from '@/modules/zoomWindow';
 
 import { readFeature } from './readFeature';
 
@@ -12,8 +15,11 @@ export const FEATURES: readonly EditorFeature[] = [
   // The toolbar begins with the tools that write.
   pensFeature,
   eraserFeature,
+  zoomWindowFeature,
+  rulerFeature,
   readFeature,
   pagesFeature,
+  comfortFeature,
   pdfFeature,
   exportFeature,
 ];

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Glyph } from '@/components/Icon';
 import type { Closable } from '@/components/Sheet';
+import type { Watched } from '@/engine/events';
 
 interface Entry {
   readonly id: string;
@@ -27,9 +28,14 @@ export interface ToolEntry extends Entry {
   readonly Sheet?: ComponentType<Closable>;
 }
 
+/** A toolbar button that turns an aid on and off, whichever tool is chosen. */
+export interface ToggleEntry extends Entry {
+  readonly isOn: Watched<boolean>;
+}
+
 /** What a module adds to the Editor. Everything here may call `useEditor`. */
 export interface EditorFeature {
-  readonly toolbar?: readonly (ToolEntry | SheetEntry)[];
+  readonly toolbar?: readonly (ToolEntry | ToggleEntry | SheetEntry)[];
   /** Buttons in the top bar, which has room for few. */
   readonly header?: readonly SheetEntry[];
   /** Rows of the "More" menu. */

@@ -1,5 +1,5 @@
 export { EditorContext, useActiveTool, useEditor, type Editor } from './editorContext';
-export type { EditorFeature, SheetEntry, ToolEntry } from './feature';
+export type { EditorFeature, SheetEntry, ToggleEntry, ToolEntry } from './feature';
 export {
   acquireNotebook,
   forgetNotebook,

@@ -1,4 +1,5 @@
 import { useActiveTool, useEditor } from '@/modules/notebook';
+import { guideAlongRuler } from '@/modules/ruler';
 
 import type { Kit } from './pensSlice';
 import { usePenTool } from './usePenTool';
@@ -8,6 +9,7 @@ export function PenController({ kit }: { readonly kit: Kit }): null {
   useActiveTool(
     usePenTool(stage, kit, {
       holdToStraighten: true,
+      guide: guideAlongRuler,
     }),
   );
   return null;
