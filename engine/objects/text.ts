@@ -1,36 +1,60 @@
-import { z } from 'zod';
+import { TEXT_SIZE_RANGE } from '@/constants/text';
 
-import { PAPER_TONES } from '@/constants/paper';
-
-import { referenceSchema } from '../model/fields';
-import type { PlacedObject } from '../model/object';
-import { labelOp } from '../text/textOp';
-import { framed, frameMatrix, frameRect } from './frame';
+import type { DrawOp } from '../drawing/ops';
+import { rectPath } from '../drawing/path';
+import { mapRect, type Matrix } from '../geometry/matrix';
+import { isBundledFont } from '../fonts/bundled';
+import { clamp } from '../geometry/point';
+import { flowOf, reachOf } from '../text/boxFlow';
+import { textPayloadSchema, textPayloadToJson, type TextObject } from '../text/payload';
+import { mapFormats } from '../text/richText';
+import { frameMatrix, frameRect, frameTouches, transformFrame } from './frame';
 import type { ObjectKind } from './kind';
 
-const schema = z.object({
-  content: z.string(),
-  fontId: referenceSchema.nullable().default(null),
-  size: z.number().positive(),
-  align: z.enum(['left', 'center', 'right', 'justify']),
-  source: z.enum(['typed', 'dictated']).default('typed'),
-});
+export type { TextObject };
 
-export type TextObject = PlacedObject<'text', z.infer<typeof schema>>;
+const SAME_SCALE = 0.01;
+
+/** Scaling both ways alike scales the letters. Any other change of width makes the text reflow. */
+function transform(object: TextObject, matrix: Matrix): TextObject {
+  const { w: across, h: down } = transformFrame({ ...object, w: 1, h: 1 }, matrix);
+  const isResized = Math.abs(across - 1) > SAME_SCALE;
+  const scaled = (size: number): number =>
+    clamp(Math.round(size * across * 10) / 10, TEXT_SIZE_RANGE.min, TEXT_SIZE_RANGE.max);
+  const payload =
+    isResized && Math.abs(across / down - 1) < SAME_SCALE
+      ? mapFormats(object.payload, (format) => ({ ...format, size: scaled(format.size) }))
+      : object.payload;
+  const reflows = isResized && payload === object.payload;
+  return {
+    ...transformFrame(object, matrix),
+    payload: { ...payload, autoWidth: payload.autoWidth && !reflows, fitted: false },
+  };
+}
 
 export const textKind: ObjectKind<TextObject> = {
-  ...framed,
-  schema,
+  schema: textPayloadSchema,
+  toJson: textPayloadToJson,
   band: () => 'ink',
+  bounds: (object) => mapRect(frameMatrix(object), reachOf(object)),
+  touches: frameTouches,
+  transform,
+  restyle: (object, { color }) =>
+    color ? { ...object, payload: mapFormats(object.payload, (format) => ({ ...format, color })) } : object,
   draw(object, page) {
-    const { content, size, align } = object.payload;
-    const label = labelOp(content, frameRect(object), {
-      size,
-      align,
-      color: PAPER_TONES[page.paperColor].ink,
-    });
-    return [{ type: 'group', matrix: frameMatrix(object), ops: [label] }];
+    const { fill, border, borderWidth } = object.payload.box;
+    const path = rectPath(frameRect(object));
+    const ops: DrawOp[] = [];
+    if (fill) ops.push({ type: 'fill', path, color: fill });
+    if (border) ops.push({ type: 'line', path, color: border, width: borderWidth });
+    ops.push({ type: 'text', rect: reachOf(object), ...flowOf(object, page) });
+    return [{ type: 'group', matrix: frameMatrix(object), ops }];
   },
-  mapReferences: (payload, map) => ({ ...payload, fontId: payload.fontId && map('font', payload.fontId) }),
+  mapReferences: (payload, map) =>
+    mapFormats(payload, (format) =>
+      format.fontId && !isBundledFont(format.fontId)
+        ? { ...format, fontId: map('font', format.fontId) }
+        : format,
+    ),
   text: ({ payload }) => payload.content,
 };
