@@ -1,5 +1,7 @@
 import { Skia, type SkFont, type SkTypeface } from '@shopify/react-native-skia';
 
+import { Signal } from '@/engine/events';
+
 import type { FaceSource } from './faces';
 
 const MEASURING_SIZE = 1000;
@@ -8,6 +10,9 @@ const RETRY_AFTER_MS = 15_000;
 
 /** Every loaded face, under its key as its family name. */
 export const fontProvider = Skia.TypefaceFontProvider.Make();
+
+/** A face that failed may be asked for again. */
+export const retryDue = new Signal();
 
 export class Typeface {
   /** Above and below the baseline, as shares of the font size. */
@@ -51,7 +56,7 @@ async function load(source: FaceSource): Promise<void> {
     faces.set(source.key, new Typeface(typeface));
   } catch {
     faces.set(source.key, 'failed');
-    setTimeout(() => faces.delete(source.key), RETRY_AFTER_MS);
+    setTimeout(() => faces.delete(source.key) && retryDue.emit(), RETRY_AFTER_MS);
   }
 }
 

@@ -2,6 +2,7 @@ import type { DrawOp, GroupOp } from '@/engine/drawing/ops';
 import { invert, mapRect, scaleOf } from '@/engine/geometry/matrix';
 
 import { imagePainter } from '../images/imagePainter';
+import { textPainter } from '../text/textPainter';
 import type { OpPainter, PaintTarget } from './painter';
 import { pathPainter } from './pathPainter';
 import { pdfPagePainter } from './pdfPagePainter';
@@ -28,6 +29,7 @@ const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
   line: pathPainter,
   image: imagePainter,
   pdfPage: pdfPagePainter,
+  text: textPainter,
   group: groupPainter,
 };
 

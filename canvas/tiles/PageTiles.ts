@@ -9,6 +9,7 @@ import type { CanvasObject } from '@/engine/objects/registry';
 import type { PageBox } from '../display/display';
 import { MotionLayer } from '../images/MotionLayer';
 import { BACKGROUND } from '../paint/scheduler';
+import { changedTextArea } from '../text/changedArea';
 import { BANDS_IN, holds, type PageSource, type TiledLayer } from './PageSource';
 import { TILE_PIXELS, TilePlane } from './TilePlane';
 
@@ -60,6 +61,8 @@ export class PageTiles {
   revise({ before, after }: Revision<CanvasObject>): void {
     const { content, hidden, page } = this.source;
     this.motion.revise({ before, after });
+    const lines = before?.kind === 'text' && after?.kind === 'text' && changedTextArea(before, after, page);
+    if (lines) return this.invalidate(after, lines);
     if (before && !hidden.has(before.id)) this.invalidate(before);
     if (!after || hidden.has(after.id)) return;
     let ops: readonly DrawOp[] | undefined;
@@ -102,8 +105,8 @@ export class PageTiles {
     for (const waiter of this.waiters.splice(0)) waiter();
   }
 
-  private invalidate(object: CanvasObject): void {
-    for (const [, plane] of this.planesHolding(object)) plane.invalidate(boundsOf(object));
+  private invalidate(object: CanvasObject, area = boundsOf(object)): void {
+    for (const [, plane] of this.planesHolding(object)) plane.invalidate(area);
   }
 
   private planes(): [TiledLayer, TilePlane][] {
