@@ -1,0 +1,76 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+
+import { KeyField } from '@/canvas/text/KeyField';
+import type { KeyFieldProps } from '@/canvas/text/keyFieldProps';
+import { shaper } from '@/canvas/text/typesetting';
+import { notify } from '@/components/notices';
+import { TEXT_MAX_LENGTH } from '@/constants/text';
+import { contains, heightOf } from '@/engine/geometry/rect';
+import { pageRect } from '@/engine/model/page';
+import { TextTool } from '@/engine/tools/TextTool';
+import { useSignal, useWatched } from '@/hooks/useWatched';
+import { travel, useActiveTool, useEditor } from '@/modules/notebook';
+
+import { caretOnScreen } from './caretOnScreen';
+import { EditMenu } from './EditMenu';
+import { selectDefaultLook } from './textSlice';
+import { useTextGuides } from './useTextGuides';
+import { useTextSession } from './useTextSession';
+
+type TextState = Parameters<typeof selectDefaultLook>[0];
+
+export function TextController(): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const { stage } = editor;
+  const store = useStore<TextState>();
+  const session = useTextSession();
+  const editing = useWatched(session.state);
+  const { chars } = useSelector(selectDefaultLook);
+  const tool = useMemo(
+    () => new TextTool(stage, session, () => selectDefaultLook(store.getState())),
+    [stage, session, store],
+  );
+  useActiveTool(tool);
+  useTextGuides(stage, session);
+  useEffect(() => () => session.close(), [session]);
+  // Asking for a face loads it, so that it is there for the first key.
+  useEffect(() => void shaper.missing('', chars), [chars]);
+
+  // Once a stylus is in use, fingers scroll, but their taps still place the caret.
+  useSignal(stage.input.tapped, ({ page, point, answered }) => {
+    if (answered) return;
+    const isWritable = stage.document.content(page.id) && contains(pageRect(page), point);
+    if (isWritable)
+      tool.tap({ ...point, time: performance.now(), constrained: false }, { page, device: 'touch' });
+    else session.close();
+  });
+  useSignal(session.tooLong, () =>
+    notify({ isError: true, message: t('text.tooLong', { most: TEXT_MAX_LENGTH }) }),
+  );
+
+  const [caret, setCaret] = useState<KeyFieldProps['caret']>();
+  function followCaret(): void {
+    const rect = caretOnScreen(stage, session);
+    setCaret(rect && { x: rect.minX, y: rect.minY, height: heightOf(rect) });
+  }
+  useSignal(session.state, followCaret);
+  useSignal(stage.settled, followCaret);
+
+  return (
+    <View style={styles.over}>
+      <KeyField
+        session={session}
+        label={t('text.field')}
+        caret={caret}
+        onTravel={(direction) => void travel(editor, direction)}
+      />
+      {editing?.aid === 'menu' && <EditMenu session={session} editing={editing} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ over: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' } });
