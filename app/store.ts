@@ -13,6 +13,7 @@ import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
 import { plannerSlice } from '@/modules/planner';
 import { preferencesSlice } from '@/modules/preferences';
+import { textSlice } from '@/modules/text';
 
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
@@ -22,6 +23,7 @@ const REMEMBERED = [
   comfortSlice,
   pensSlice,
   fontsSlice,
+  textSlice,
   eraserSlice,
   exportSlice,
 ] as const;

@@ -6,6 +6,7 @@ import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
 import { rulerFeature } from '@/modules/ruler';
+import { textFeature } from '@/modules/text';
 import { zoomWindowFeature } from '@/modules/zoomWindow';
 
 import { readFeature } from './readFeature';
@@ -15,6 +16,7 @@ export const FEATURES: readonly EditorFeature[] = [
   // The toolbar begins with the tools that write.
   pensFeature,
   eraserFeature,
+  textFeature,
   zoomWindowFeature,
   rulerFeature,
   readFeature,
