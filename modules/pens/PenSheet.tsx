@@ -13,7 +13,7 @@ import { ColorField } from '@/modules/colors';
 
 import { colorsOf } from './PenQuickRow';
 import { PenSample } from './PenSample';
-import { alwaysStraightSet, penChanged, selectPens, type Kit } from './pensSlice';
+import { alwaysStraightSet, penChanged, selectPens, snapsToTextSet, type Kit } from './pensSlice';
 import { PresetEditor } from './PresetEditor';
 
 const SAMPLE = { width: 300, height: 84 };
@@ -103,6 +103,14 @@ export function PenSheet({ kit, onClose }: Closable & { readonly kit: Kit }): Re
           detail={t('pens.alwaysStraightHint')}
           value={pens.alwaysStraight}
           onChange={(value) => dispatch(alwaysStraightSet(value))}
+        />
+      )}
+      {!isPen && (
+        <SwitchRow
+          label={t('pdf.snap')}
+          detail={t('pdf.snapHint')}
+          value={pens.snapsToText}
+          onChange={(value) => dispatch(snapsToTextSet(value))}
         />
       )}
     </Sheet>

@@ -33,6 +33,7 @@ const initialState = {
     presets: [HIGHLIGHTER, { ...HIGHLIGHTER, color: HIGHLIGHT_COLORS[1], tip: 'round', width: 10 }] as Pen[],
   },
   alwaysStraight: false,
+  snapsToText: true,
 };
 
 export const isSamePen = (a: Pen, b: Pen): boolean => shallowEqual(a, b);
@@ -55,6 +56,9 @@ export const pensSlice = createSlice({
     presetMoved(state, { payload: { kit, index, by } }: ForKit<{ index: number; by: -1 | 1 }>) {
       state[kit].presets.splice(index + by, 0, ...state[kit].presets.splice(index, 1));
     },
+    snapsToTextSet(state, { payload }: PayloadAction<boolean>) {
+      state.snapsToText = payload;
+    },
     alwaysStraightSet(state, { payload }: PayloadAction<boolean>) {
       state.alwaysStraight = payload;
     },
@@ -62,5 +66,6 @@ export const pensSlice = createSlice({
   selectors: { selectPens: (state) => state },
 });
 
-export const { penChanged, presetAdded, presetRemoved, presetMoved, alwaysStraightSet } = pensSlice.actions;
+export const { penChanged, presetAdded, presetRemoved, presetMoved, alwaysStraightSet, snapsToTextSet } =
+  pensSlice.actions;
 export const { selectPens } = pensSlice.selectors;
