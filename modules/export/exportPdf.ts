@@ -9,7 +9,7 @@ import { askHost } from '@/services/pdf/askHost';
 import type { ExportPlan, PdfFile } from '@/services/pdf/protocol';
 import { storedPdf } from '@/services/pdf/storedPdfs';
 
-import { exportOps } from './exportOps';
+import { OpConverter } from './OpConverter';
 
 export interface PdfExport {
   readonly pageIds: readonly Id[];
@@ -37,13 +37,17 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
   if (source) await measurePages(document, source);
   const pages = job.pageIds.flatMap((id) => document.page(id) ?? []);
   const exportId = newId();
+  const converter = new OpConverter(exportId);
 
   const markPage = async (page: Page, index: number): Promise<void> => {
     const objects = await document.withPages([page.id], ([content]) => content.all());
     const paper = job.includePaper ? page : { ...page, paper: 'blank' as const };
     // A PDF page is its own backdrop.
     const backdrop = source && page.pdfPageNo ? [] : backdropOf(paper, notebook);
-    const ops = await exportOps([...backdrop, ...objects.flatMap((object) => drawingOf(object, page))]);
+    const ops = await converter.convert([
+      ...backdrop,
+      ...objects.flatMap((object) => drawingOf(object, page)),
+    ]);
     if (ops.length) await askHost('markPage', exportId, index, { ops, links: [] });
   };
   try {

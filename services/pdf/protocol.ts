@@ -56,6 +56,7 @@ export interface WordOp {
   readonly color: string;
   /** The left end of the baseline. */
   readonly origin: Point;
+  readonly width: number;
   readonly rtl: boolean;
   readonly fakeBold: boolean;
   readonly fakeItalic: boolean;

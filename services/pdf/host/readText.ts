@@ -6,7 +6,8 @@ import type { ShownPage } from '../protocol';
 import type { OpenPdf } from './OpenPdf';
 
 const WIDGET = 20;
-const TEXT_FIELD_TYPES = [4, 5, 6];
+const FREE_TEXT = 3;
+const AS_ON_SCREEN = 0;
 const MAX_CODE_POINT = 0x10ffff;
 /** PDFium marks a hyphen at a line's end with one of these, so leaving them out joins the word. */
 const UNSEEN = /[^\P{Cc}\n\t]|[\u00ad\ufffe\uffff]/u;
@@ -25,30 +26,37 @@ function visitCharacters({ pdfium }: OpenPdf, page: number, visit: Visit): void 
   api.FPDFText_ClosePage(text);
 }
 
-function visitFields({ pdfium, form }: OpenPdf, page: number, visit: Visit): void {
-  const { api } = pdfium;
+function hasAnnotatedText({ pdfium: { api } }: OpenPdf, page: number): boolean {
   for (let at = 0, count = api.FPDFPage_GetAnnotCount(page); at < count; at++) {
-    const field = api.FPDFPage_GetAnnot(page, at);
-    if (
-      api.FPDFAnnot_GetSubtype(field) === WIDGET &&
-      TEXT_FIELD_TYPES.includes(api.FPDFAnnot_GetFormFieldType(form, field))
-    ) {
-      const value = pdfium.text('utf-16le', (...buffer) =>
-        api.FPDFAnnot_GetFormFieldValue(form, field, ...buffer),
-      );
-      if (value) visit(`\n${value}`, () => pdfium.rect((pointer) => api.FPDFAnnot_GetRect(field, pointer)));
-    }
-    api.FPDFPage_CloseAnnot(field);
+    const annotation = api.FPDFPage_GetAnnot(page, at);
+    const subtype = api.FPDFAnnot_GetSubtype(annotation);
+    api.FPDFPage_CloseAnnot(annotation);
+    if (subtype === FREE_TEXT || subtype === WIDGET) return true;
   }
+  return false;
+}
+
+/** PDFium reads only a page's content, so form fields and typed comments are first merged into a copy's. */
+function visitFlattened(pdf: OpenPdf, pageNo: number, visit: Visit): void {
+  const { api } = pdf.pdfium;
+  const copy = api.FPDF_CreateNewDocument();
+  api.FPDF_ImportPages(copy, pdf.handle, String(pageNo), 0);
+  const withPage = (work: (page: number) => unknown): void => {
+    const page = api.FPDF_LoadPage(copy, 0);
+    work(page);
+    api.FPDF_ClosePage(page);
+  };
+  withPage((page) => api.FPDFPage_Flatten(page, AS_ON_SCREEN));
+  withPage((page) => visitCharacters(pdf, page, visit));
+  api.FPDF_CloseDocument(copy);
 }
 
 function visitText(pdf: OpenPdf, pageNo: number, visit: Visit): void {
   const page = pdf.page(pageNo);
-  visitCharacters(pdf, page, visit);
-  visitFields(pdf, page, visit);
+  if (hasAnnotatedText(pdf, page)) visitFlattened(pdf, pageNo, visit);
+  else visitCharacters(pdf, page, visit);
 }
 
-/** The page's text layer, then what its form fields hold. */
 export function plainText(pdf: OpenPdf, pageNo: number): string {
   let text = '';
   visitText(pdf, pageNo, (piece) => (text += piece));

@@ -6,7 +6,8 @@ import type { PlainCopy } from '../host/plainCopy';
 import type { Surroundings } from '../host/surroundings';
 import type { ExportLink, ExportOp, ExportPlan, PageMarks } from '../protocol';
 import { ContentWriter } from './ContentWriter';
-import { dropPages } from './dropPages';
+import { takeCoveredFields } from './coveredFields';
+import { dropPages, pruneForm } from './dropPages';
 import { Embedder } from './Embedder';
 import { collectGarbage, copyOf, dictAt, itemsAt, update } from './objects';
 import { arrangePages, type OutputPage } from './pageTree';
@@ -60,6 +61,7 @@ export class ExportFile {
     const { context, catalog } = this.document;
     this.embedder.writeFonts();
     const hasDropped = this.source && dropPages(catalog, this.source.pageRefs, this.pages);
+    pruneForm(catalog, this.pages);
     collectGarbage(context, hasDropped ? pruneResources : undefined);
     // Blend modes and object streams need a later version than an old source may state.
     if (context.header.getVersionString() < '1.7') context.header = PDFHeader.forVersion(1, 7);
@@ -82,12 +84,16 @@ export class ExportFile {
     );
     const Resources = copyOf(context, dictAt(dict, 'Resources'));
     const XObject = copyOf(context, dictAt(Resources, 'XObject'));
-    const name = `Marks${marks.objectNumber}`;
-    update(XObject, { [name]: marks });
+    const fields = takeCoveredFields(dict, ops, matrix);
+    const placings = [...fields, { form: marks, matrix }].map((placed, at) => {
+      const name = `Marks${marks.objectNumber}_${at}`;
+      update(XObject, { [name]: placed.form });
+      return `q ${matrixSyntax(placed.matrix)} cm /${name} Do Q`;
+    });
     update(Resources, { XObject });
 
     const stream = (text: string): PDFRef => context.register(context.stream(text));
-    const after = stream(`\nQ q ${matrixSyntax(matrix)} cm /${name} Do Q\n`);
+    const after = stream(`\nQ\n${placings.join('\n')}\n`);
     update(dict, {
       Resources,
       Contents: [stream('q\n'), ...itemsAt(dict, 'Contents'), after],

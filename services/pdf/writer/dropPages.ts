@@ -61,6 +61,12 @@ function pruneFields(
   return kept.length > 0;
 }
 
+/** Takes the fields that no page shows any more out of the document's form. */
+export function pruneForm(catalog: PDFDict, pages: readonly OutputPage[]): void {
+  const form = dictAt(catalog, 'AcroForm');
+  if (form) pruneFields(form, 'Fields', new Set(pages.flatMap(({ dict }) => itemsAt(dict, 'Annots'))));
+}
+
 /** Cuts every tie to the source's pages that are not among `pages`. Says whether there were any. */
 export function dropPages(
   catalog: PDFDict,
@@ -87,9 +93,7 @@ export function dropPages(
   if (outline) pruneOutline(outline, destinations);
   destinations.prune();
 
-  const form = dictAt(catalog, 'AcroForm');
-  if (form) pruneFields(form, 'Fields', new Set(pages.flatMap(({ dict }) => itemsAt(dict, 'Annots'))));
-  remove(form, 'XFA', 'CO');
+  remove(dictAt(catalog, 'AcroForm'), 'XFA', 'CO');
   remove(catalog, ...WHOLE_DOCUMENT);
   for (const ref of dropped) context.delete(ref);
   return true;
