@@ -30,6 +30,8 @@ const TRANSPILED = [
 const PDF_HOST = '<rootDir>/services/pdf/host';
 
 const shared = {
+  // Reaching a global through Jest's sandbox is slow, and geometry reaches for this one constantly.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/bench'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`],

@@ -13,6 +13,7 @@ import {
   manifestSchema,
   notebookSchema,
   objectListSchema,
+  objectsEntry,
   pagesSchema,
   SCHEMA_VERSION,
   type FileAsset,
@@ -26,7 +27,7 @@ export interface NotebookFile extends NotebookContents {
 }
 
 async function readObjects(archive: Archive, pageId: Id): Promise<CanvasObject[]> {
-  const name = `objects/${pageId}.json`;
+  const name = objectsEntry(pageId);
   if (!archive.has(name)) return [];
   const list = await archive.json(name, objectListSchema);
   return inEntry(name, () => list.map((json) => ({ ...objectFromJson(json), pageId })));
@@ -43,10 +44,12 @@ export async function readNotebookFile(bytes: Uint8Array): Promise<NotebookFile>
   if (new Set(listed.map(({ id }) => id)).size < listed.length) {
     throw new FileRefusal('damaged', 'pages.json: two pages have one id');
   }
+  const lost = listed.find(({ id, hasObjects }) => hasObjects && !archive.has(objectsEntry(id)));
+  if (lost) throw new FileRefusal('damaged', `${objectsEntry(lost.id)}: missing`);
   const orders = generateNKeysBetween(null, null, listed.length);
   return {
     notebook,
-    pages: listed.map(({ index: _, ...page }, at) => ({
+    pages: listed.map(({ index, hasObjects, ...page }, at) => ({
       ...page,
       order: orders[at],
       updatedAt: page.updatedAt ?? notebook.updatedAt,

@@ -13,6 +13,8 @@ import { templateFields } from '../planner/templateFields';
 export const SCHEMA_VERSION = { major: 1, minor: 0 } as const;
 export const NOTEBOOK_FILE = { extension: '.hnp', mime: 'application/zip' } as const;
 
+export const objectsEntry = (pageId: string): string => `objects/${pageId}.json`;
+
 export const manifestSchema = z.object({ schemaVersion: z.string().regex(/^\d+(\.\d+)*$/) });
 
 export const notebookSchema = z.object({
@@ -37,6 +39,8 @@ export const pageSchema = z.object({
   paperColor: z.enum(PAPER_COLORS).default('white'),
   spacing: z.number().min(RULING_SPACING.min).max(RULING_SPACING.max).default(RULING_SPACING.default),
   ...templateFields,
+  /** Tells a page whose entry was lost from one that is empty. */
+  hasObjects: z.boolean().default(false),
   pdfPageNo: optional(z.number().int().min(1)),
   updatedAt: optional(timeSchema),
 });

@@ -6,7 +6,7 @@ import type { Id } from '../model/ids';
 import { objectToJson } from '../objects/json';
 import { byStackOrder } from '../objects/operations';
 import type { NotebookContents } from './contents';
-import { SCHEMA_VERSION } from './schemas';
+import { objectsEntry, SCHEMA_VERSION } from './schemas';
 import { drain } from './zipStream';
 
 export interface Attachments {
@@ -52,20 +52,21 @@ export async function writeNotebookFile(
     createdAt: isoTime(createdAt),
     updatedAt: isoTime(updatedAt),
   });
+  for (const page of pages) {
+    const name = objectsEntry(page.id);
+    const objects = [...(await objectsOf(page.id))].sort(byStackOrder);
+    if (objects.length) zip.files[name] = await compressedEntry(name, objects.map(objectToJson));
+  }
   addJson(
     'pages.json',
     pages.map(({ order: _, ...page }, index) => ({
       ...page,
       notebookId: id,
       index,
+      hasObjects: objectsEntry(page.id) in zip.files,
       updatedAt: isoTime(page.updatedAt),
     })),
   );
-  for (const page of pages) {
-    const name = `objects/${page.id}.json`;
-    const objects = [...(await objectsOf(page.id))].sort(byStackOrder);
-    if (objects.length) zip.files[name] = await compressedEntry(name, objects.map(objectToJson));
-  }
 
   const { assets, fonts, assetBytes } = await attachments();
   if (fonts.length)

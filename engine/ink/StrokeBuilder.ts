@@ -70,7 +70,7 @@ export class StrokeBuilder {
     const pressure = clamp(raw.pressure || 0, 0, 1);
     if (this.device === 'pen' && pressure)
       this.sensed ||= !UNSENSED.includes(pressure) || (!!last?.pressure && last.pressure !== pressure);
-    if (last && step * this.zoom < LEAST_STEP_PIXELS) return;
+    if (last && step * Math.max(1.5, this.zoom) < LEAST_STEP_PIXELS) return;
     const time = Number.isFinite(raw.time) ? clamp(raw.time, -1e12, 1e13) : 0;
     this.samples.push({
       ...raw,

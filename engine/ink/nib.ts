@@ -28,7 +28,7 @@ export function nibOf({ width, style, isHighlighter, tip, nibAngle, flex }: InkS
       };
     case 'fountain': {
       const angle = (-nibAngle * Math.PI) / 180;
-      const radius = (pressure: number): number => half * 1.3 * (1 + flex * 1.6 * (pressure - 0.5));
+      const radius = (pressure: number): number => half * 1.5 * (1 + flex * 1.6 * (pressure - 0.5));
       return { cos: Math.cos(angle), sin: Math.sin(angle), aspect: 0.25, radius };
     }
   }

@@ -12,14 +12,13 @@ const COVERED_SHARE = 0.6;
 
 /** How often the values cross most of their range. */
 function swings(values: readonly number[]): number {
-  const amplitude = 0.55 * (Math.max(...values) - Math.min(...values));
-  let [extreme] = values;
-  let direction = 0;
-  let count = 0;
+  const sorted = [...values].sort((a, b) => a - b);
+  const amplitude = 0.55 * (sorted[sorted.length - 1] - sorted[0]);
+  let [low, high, direction, count] = [values[0], values[0], 0, 0];
   for (const value of values) {
-    if ((value - extreme) * direction > 0) extreme = value;
-    else if (amplitude && Math.abs(value - extreme) >= amplitude)
-      [extreme, direction, count] = [value, Math.sign(value - extreme), count + 1];
+    [low, high] = [Math.min(low, value), Math.max(high, value)];
+    const swung = direction <= 0 && value - low > amplitude ? 1 : direction >= 0 && high - value > amplitude ? -1 : 0;
+    if (swung) [low, high, direction, count] = [value, value, swung, count + 1];
   }
   return count;
 }

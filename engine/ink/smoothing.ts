@@ -15,7 +15,7 @@ export interface Smoothing {
 /** `stabiliser` runs from 0, which only takes out the digitiser's noise, to 1. */
 export const smoothingFor = (stabiliser: number, zoom: number): Smoothing => ({
   window: 28 + 130 * stabiliser,
-  reach: Math.max(0.4 * Math.min(1, 2 / zoom), 0.4 / zoom) + (8 * stabiliser) / zoom,
+  reach: 0.4 * Math.min(1, 2 / zoom) + (8 * stabiliser) / zoom,
 });
 
 /** Where the pointer was at a time near that of `samples[index]`. */

@@ -1,0 +1,113 @@
+import { chromium } from '@playwright/test';
+
+import { createNotebook, expect, pageReady, press, reopen, test } from './support/app';
+import { expectInk, expectNoInk } from './support/pixels';
+import { draw, line } from './support/pointers';
+
+const around = (y) => [90, y - 4, 120, 8];
+const across = (y) => line([100, y], [200, y], 4);
+const databaseWorker = async (page) => {
+  for (const worker of page.workers()) if (await worker.evaluate(() => 'FileSystemSyncAccessHandle' in self)) return worker;
+};
+
+/** Has each write to the database's files first call `self.beforeWrite`, with the number of writes so far. */
+async function interceptWrites(page) {
+  const worker = await databaseWorker(page);
+  await worker.evaluate(() => {
+    const { write } = FileSystemSyncAccessHandle.prototype;
+    self.writes = 0;
+    FileSystemSyncAccessHandle.prototype.write = function (...args) {
+      self.beforeWrite?.(self.writes++);
+      return write.apply(this, args);
+    };
+  });
+  return worker;
+}
+
+test('a full store shows "Not saved" and keeps the edit until a retry works', async ({ page }) => {
+  await createNotebook(page);
+  await draw(page, across(100));
+  await reopen(page);
+  const worker = await interceptWrites(page);
+  await worker.evaluate(() => {
+    self.beforeWrite = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await draw(page, across(150));
+  await expect(page.getByText('Not saved')).toBeVisible();
+  for (const y of [100, 150]) await expectInk(page, around(y));
+  await worker.evaluate(() => delete self.beforeWrite);
+  await expect(page.getByText('Not saved')).toBeHidden();
+  await reopen(page);
+  for (const y of [100, 150]) await expectInk(page, around(y));
+});
+
+test('killed in the middle of a save, the app opens the last whole one', async ({ launchOptions, baseURL, viewport }, { outputPath }) => {
+  test.slow();
+  const launch = async () => {
+    const context = await chromium.launchPersistentContext(outputPath('profile'), { ...launchOptions, baseURL, viewport, serviceWorkers: 'block' });
+    return context.pages()[0];
+  };
+  let page = await launch();
+  await createNotebook(page);
+  await draw(page, across(100));
+  await reopen(page);
+  const address = page.url();
+
+  let worker = await interceptWrites(page);
+  await worker.evaluate(() => (self.beforeWrite = () => {}));
+  await draw(page, across(120));
+  await page.waitForTimeout(1500);
+  const writesInASave = await worker.evaluate(() => self.writes);
+  await reopen(page);
+
+  // Early on only the journal is touched; near the end, the database itself is half written.
+  for (const stopAt of [2, writesInASave - 2]) {
+    await page.waitForTimeout(500);
+    worker = await interceptWrites(page);
+    await worker.evaluate((limit) => {
+      self.beforeWrite = (count) => {
+        if (count === limit) console.log('stopped');
+        while (count === limit);
+      };
+    }, stopAt);
+    await Promise.all([page.waitForEvent('console', (message) => message.text() === 'stopped'), draw(page, across(200))]);
+    const crashed = page.waitForEvent('crash');
+    void (await page.context().newCDPSession(page)).send('Page.crash').catch(() => {});
+    await crashed;
+    await page.context().close();
+
+    page = await launch();
+    await page.goto(address);
+    await pageReady(page);
+    for (const y of [100, 120]) await expectInk(page, around(y));
+    await expectNoInk(page, around(200));
+  }
+  await page.context().close();
+});
+
+test('a second tab takes over on request, with the work of the first', async ({ page, context }) => {
+  await createNotebook(page);
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await draw(page, across(100));
+  await press(second, 'Use here');
+  await pageReady(second);
+  await expectInk(second, around(100));
+  await expect(page.getByText('Your notebooks are in use in another tab')).toBeVisible();
+});
+
+test.describe('offline', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app loads and saves with no network after one visit', async ({ page, context }) => {
+    await createNotebook(page);
+    await page.waitForFunction(() => navigator.serviceWorker.controller, undefined, { timeout: 90_000 });
+    await context.setOffline(true);
+    await reopen(page);
+    await draw(page, across(100));
+    await reopen(page);
+    await expectInk(page, around(100));
+  });
+});
