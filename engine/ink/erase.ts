@@ -66,11 +66,11 @@ export function cutStroke(stroke: Body<StrokePayload>, onPage: Sweep): Body<Stro
   for (const segment of segmentsReached(stroke, sweep)) {
     if (line.count === 1) return [];
     const steps = Math.min(MOST_STEPS, Math.ceil(line.lengths[segment] / CUT_STEP) || 1);
-    const inked = halfWidth(
-      nib,
-      line.valueAt(segment + 0.5, PRESSURE),
-      line.slopeAt(segment, 0.5, X),
-      line.slopeAt(segment, 0.5, Y),
+    const pressure = line.valueAt(segment + 0.5, PRESSURE);
+    // A flat nib reaches further to some sides, so the cut stays clear both of the stroke's edge and of its new end.
+    const inked = Math.max(
+      halfWidth(nib, pressure, line.slopeAt(segment, 0.5, X), line.slopeAt(segment, 0.5, Y)),
+      halfWidth(nib, pressure, sweep.to.x - sweep.from.x, sweep.to.y - sweep.from.y),
     );
     for (let step = 0; step <= steps; step++) {
       const index = segment + step / steps;

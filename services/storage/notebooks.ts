@@ -57,9 +57,11 @@ export async function putNotebook(database: Database, notebook: Notebook): Promi
   const { id, title, coverColor, paperDefault, pageSize, sourcePdfAssetId, createdAt, updatedAt } = notebook;
   await database.runAsync(
     `INSERT INTO notebooks (id, title, cover_color, paper_default, page_size, source_pdf_asset_id, created_at, updated_at)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
-     ON CONFLICT (id) DO UPDATE SET title = ?2, cover_color = ?3, paper_default = ?4, page_size = ?5,
-       source_pdf_asset_id = ?6, created_at = ?7, updated_at = ?8, revision = revision + 1`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET title = excluded.title, cover_color = excluded.cover_color,
+       paper_default = excluded.paper_default, page_size = excluded.page_size,
+       source_pdf_asset_id = excluded.source_pdf_asset_id, created_at = excluded.created_at,
+       updated_at = excluded.updated_at, revision = revision + 1`,
     [id, title, coverColor, paperDefault, pageSize, sourcePdfAssetId ?? null, createdAt, updatedAt],
   );
 }
