@@ -1,4 +1,14 @@
-import { choose, closeSheet, control, createNotebook, expect, pageReady, press, reopen, test } from './support/app';
+import {
+  choose,
+  closeSheet,
+  control,
+  createNotebook,
+  expect,
+  pageReady,
+  press,
+  reopen,
+  test,
+} from './support/app';
 import { notebookFile, openFile, strokeJson } from './support/files';
 import { expectInk, expectNoInk, inkIn } from './support/pixels';
 import { dragFingers, draw, line } from './support/pointers';
@@ -23,11 +33,14 @@ test('finger, mouse and pen all write, and undo survives a visit to the Library'
   for (const y of [100, 150, 200]) await expectInk(page, around(y));
 });
 
-test('in Read mode one finger scrolls, the view is kept, and undo scrolls to what it changes', async ({ page }) => {
+test('in Read mode one finger scrolls, the view is kept, and undo scrolls to what it changes', async ({
+  page,
+}) => {
   await openFile(page, await notebookFile([[], [], [], []]));
   await draw(page, across(100), { device: 'mouse' });
   await press(page, 'Read');
   await dragFingers(page, line([400, 1100], [400, 150], 20));
+  await page.mouse.move(400, 600);
   await page.mouse.wheel(0, 10_000);
   await expect(page.getByText('4 of 4')).toBeVisible();
   await press(page, 'Undo');

@@ -4,7 +4,10 @@ const cards = (page) => page.getByTestId('notebook-card');
 const titles = (page) =>
   cards(page).evaluateAll((elements) =>
     elements
-      .map((element) => ({ box: element.getBoundingClientRect(), title: element.querySelector('[aria-label]').ariaLabel }))
+      .map((element) => ({
+        box: element.getBoundingClientRect(),
+        title: element.querySelector('[aria-label]').ariaLabel,
+      }))
       .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
       .map(({ title }) => title),
   );

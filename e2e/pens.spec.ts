@@ -4,7 +4,8 @@ import { draw, line, onPage, pointer } from './support/pointers';
 
 const band = (y, from = 100, width = 200) => [from, y - 14, width, 28];
 const across = (y, pressure = 0.5) => line([100, y], [300, y], 10).map((point) => [...point, pressure]);
-const wavy = (y) => line([100, y], [300, y + 6], 10).map(([x, at], index) => [x, at + (index % 2) * 20 * (index < 10)]);
+const wavy = (y) =>
+  line([100, y], [300, y + 6], 10).map(([x, at], index) => [x, at + (index % 2) * 20 * (index < 10)]);
 const YELLOW = { matches: (red, green, blue) => red > 240 && green > 220 && blue < 170 };
 const MARKED = { matches: (red, green, blue) => red + green + blue < 740 };
 
@@ -60,7 +61,9 @@ test('presets are added, moved and removed, and survive a restart', async ({ pag
     await press(page, 'Remove preset');
   });
   await reopen(page);
-  const names = await page.getByRole('button', { name: /^Preset/ }).evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
+  const names = await page
+    .getByRole('button', { name: /^Preset/ })
+    .evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
   expect(names).toEqual(['Preset 1: Fountain, 2 pt', 'Preset 2: Ballpoint, 3 pt', 'Preset 3: Brush, 4 pt']);
   await press(page, names[2]);
   await draw(page, across(100));
@@ -107,12 +110,16 @@ test('both erasers, their switches, the eraser end and Clear page', async ({ pag
   for (const from of [110, 270]) await expectInk(page, band(160, from, 20));
 
   await inSheetOf(page, 'Eraser', async () => {
-    for (const name of ['Highlighter only', 'Return to the last tool', 'Scribble over ink to erase it']) await press(page, name, 'switch');
+    for (const name of ['Highlighter only', 'Return to the last tool', 'Scribble over ink to erase it'])
+      await press(page, name, 'switch');
   });
   await draw(page, through(220));
   await expect(control(page, 'button', 'Pen')).toHaveAttribute('aria-pressed', 'true');
   await expectInk(page, band(220, 196, 8));
-  await draw(page, Array.from({ length: 9 }, (_, at) => [at % 2 ? 305 : 95, 212 + 2 * at]));
+  await draw(
+    page,
+    Array.from({ length: 9 }, (_, at) => [at % 2 ? 305 : 95, 212 + 2 * at]),
+  );
   await expectNoInk(page, band(220));
 
   await press(page, 'Eraser');

@@ -7,7 +7,8 @@ import { draw, line } from './support/pointers';
 const around = (y) => [90, y - 4, 120, 8];
 const across = (y) => line([100, y], [200, y], 4);
 const databaseWorker = async (page) => {
-  for (const worker of page.workers()) if (await worker.evaluate(() => 'FileSystemSyncAccessHandle' in self)) return worker;
+  for (const worker of page.workers())
+    if (await worker.evaluate(() => 'FileSystemSyncAccessHandle' in self)) return worker;
 };
 
 /** Has each write to the database's files first call `self.beforeWrite`, with the number of writes so far. */
@@ -43,10 +44,19 @@ test('a full store shows "Not saved" and keeps the edit until a retry works', as
   for (const y of [100, 150]) await expectInk(page, around(y));
 });
 
-test('killed in the middle of a save, the app opens the last whole one', async ({ launchOptions, baseURL, viewport }, { outputPath }) => {
+test('killed in the middle of a save, the app opens the last whole one', async ({
+  launchOptions,
+  baseURL,
+  viewport,
+}) => {
   test.slow();
   const launch = async () => {
-    const context = await chromium.launchPersistentContext(outputPath('profile'), { ...launchOptions, baseURL, viewport, serviceWorkers: 'block' });
+    const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), {
+      ...launchOptions,
+      baseURL,
+      viewport,
+      serviceWorkers: 'block',
+    });
     return context.pages()[0];
   };
   let page = await launch();
@@ -72,7 +82,10 @@ test('killed in the middle of a save, the app opens the last whole one', async (
         while (count === limit);
       };
     }, stopAt);
-    await Promise.all([page.waitForEvent('console', (message) => message.text() === 'stopped'), draw(page, across(200))]);
+    await Promise.all([
+      page.waitForEvent('console', (message) => message.text() === 'stopped'),
+      draw(page, across(200)),
+    ]);
     const crashed = page.waitForEvent('crash');
     void (await page.context().newCDPSession(page)).send('Page.crash').catch(() => {});
     await crashed;

@@ -33,7 +33,12 @@ export function polygonsOf(path) {
     else {
       const start = polygon.at(-1);
       const curve = (t) =>
-        [0, 1].map((axis) => (1 - t) ** 3 * start[axis] + 3 * t * (1 - t) * ((1 - t) * path[at + 1 + axis] + t * path[at + 3 + axis]) + t ** 3 * path[at + 5 + axis]);
+        [0, 1].map(
+          (axis) =>
+            (1 - t) ** 3 * start[axis] +
+            3 * t * (1 - t) * ((1 - t) * path[at + 1 + axis] + t * path[at + 3 + axis]) +
+            t ** 3 * path[at + 5 + axis],
+        );
       polygon.push(...along(8, curve).slice(1));
     }
   }
@@ -49,10 +54,15 @@ export function inkTest(ops) {
     shapes.map((edges) =>
       edges
         .filter((edge) => edge[1] <= y !== edge[3] <= y)
-        .map(([x0, y0, x1, y1]) => ({ x: x0 + ((y - y0) / (y1 - y0)) * (x1 - x0), turn: Math.sign(y1 - y0) })),
+        .map(([x0, y0, x1, y1]) => ({
+          x: x0 + ((y - y0) / (y1 - y0)) * (x1 - x0),
+          turn: Math.sign(y1 - y0),
+        })),
     );
   return (x, y) => {
     if (!rows.has(y)) rows.set(y, crossingsAt(y));
-    return rows.get(y).some((crossings) => crossings.reduce((sum, at) => sum + (at.x > x ? at.turn : 0), 0) !== 0);
+    return rows
+      .get(y)
+      .some((crossings) => crossings.reduce((sum, at) => sum + (at.x > x ? at.turn : 0), 0) !== 0);
   };
 }

@@ -6,4 +6,7 @@ export const SHARED_DATA = process.env.SHARED_DATA;
 
 /** Pages of `{ width, height, strokes: [[[x, y, pressure, ms]]] }`. */
 export const handwriting = () =>
-  readFileSync(join(SHARED_DATA, 'ink/handwriting.jsonl'), 'utf8').trim().split('\n').map((line) => JSON.parse(line));
+  readFileSync(join(SHARED_DATA, 'ink/handwriting.jsonl'), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));

@@ -1,13 +1,11 @@
 const Database = require('better-sqlite3');
 
 const bind = (params = []) => params.map((value) => (ArrayBuffer.isView(value) ? Buffer.from(value) : value));
-const read = (row) =>
-  Object.fromEntries(
-    Object.entries(row).map(([name, value]) => [
-      name,
-      Buffer.isBuffer(value) ? new Uint8Array(value) : value,
-    ]),
-  );
+function read(row) {
+  if (Object.values(row).some(Buffer.isBuffer))
+    throw new Error('On the web a blob comes back damaged: select its hex()');
+  return row;
+}
 
 /** The part of expo-sqlite that the app calls, on a real SQLite: in memory, or the file in `TEST_DATABASE`. */
 exports.openDatabaseAsync = async () => {

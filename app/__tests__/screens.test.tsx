@@ -6,7 +6,11 @@ import { i18n } from '@/services/i18n';
 import { Root } from '../Root';
 
 jest.mock('@/services/files/assetFiles', () => ({ assetFiles: { list: async () => [] } }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => {},
+}));
 jest.mock('expo-linking', () => ({ createURL: () => 'hnp://' }));
 // Under Jest nothing is laid out, and this list renders no rows until it is.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
@@ -32,7 +36,10 @@ test('every screen, tool and sheet renders', async () => {
     await press(i18n.t(label));
     await press('Close');
   };
-  for (const entry of FEATURES.flatMap(({ toolbar = [], header = [] }) => [...toolbar, ...header]).reverse()) {
+  for (const entry of FEATURES.flatMap(({ toolbar = [], header = [] }) => [
+    ...toolbar,
+    ...header,
+  ]).reverse()) {
     if (entry.Controller) await press(i18n.t(entry.label));
     if (entry.Sheet) await openAndClose(entry.label);
   }

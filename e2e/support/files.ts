@@ -8,7 +8,14 @@ const NOW = '2027-01-01T00:00:00Z';
 export const strokeJson = (points, payload = {}, fields = {}) => ({
   kind: 'stroke',
   ...{ x: 0, y: 0, w: 0, h: 0, rotation: 0, locked: false },
-  payload: { points: points.map(([x, y, pressure = 0.5]) => [x, y, pressure]), color: '#111827', width: 1.5, style: 'ballpoint', isHighlighter: false, ...payload },
+  payload: {
+    points: points.map(([x, y, pressure = 0.5]) => [x, y, pressure]),
+    color: '#111827',
+    width: 1.5,
+    style: 'ballpoint',
+    isHighlighter: false,
+    ...payload,
+  },
   ...fields,
 });
 
@@ -17,12 +24,44 @@ export async function notebookFile(pages, { title = 'Imported', schemaVersion = 
   const zip = new JSZip();
   const add = (name, json) => zip.file(name, JSON.stringify(json));
   add('manifest.json', { schemaVersion });
-  add('notebook.json', { id: 'n', title, coverColor: '#6366F1', paperDefault: 'blank', pageSize: 'a4', createdAt: NOW, updatedAt: NOW });
-  add('pages.json', pages.map((_, index) => ({ id: `p${index}`, notebookId: 'n', index, paper: 'blank', width: 595.28, height: 841.89, ...page })));
-  pages.forEach((objects, index) =>
-    add(`objects/p${index}.json`, objects.map((object, z) => ({ id: `o${index}-${z}`, pageId: `p${index}`, z, updatedAt: NOW, ...object }))),
+  add('notebook.json', {
+    id: 'n',
+    title,
+    coverColor: '#6366F1',
+    paperDefault: 'blank',
+    pageSize: 'a4',
+    createdAt: NOW,
+    updatedAt: NOW,
+  });
+  add(
+    'pages.json',
+    pages.map((_, index) => ({
+      id: `p${index}`,
+      notebookId: 'n',
+      index,
+      paper: 'blank',
+      width: 595.28,
+      height: 841.89,
+      ...page,
+    })),
   );
-  return { name: `${title}.hnp`, mimeType: 'application/zip', buffer: await zip.generateAsync({ type: 'nodebuffer' }) };
+  pages.forEach((objects, index) =>
+    add(
+      `objects/p${index}.json`,
+      objects.map((object, z) => ({
+        id: `o${index}-${z}`,
+        pageId: `p${index}`,
+        z,
+        updatedAt: NOW,
+        ...object,
+      })),
+    ),
+  );
+  return {
+    name: `${title}.hnp`,
+    mimeType: 'application/zip',
+    buffer: await zip.generateAsync({ type: 'nodebuffer' }),
+  };
 }
 
 /** From the Library (or a blank tab) to the Editor of the file's notebook. */

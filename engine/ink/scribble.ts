@@ -17,7 +17,8 @@ function swings(values: readonly number[]): number {
   let [low, high, direction, count] = [values[0], values[0], 0, 0];
   for (const value of values) {
     [low, high] = [Math.min(low, value), Math.max(high, value)];
-    const swung = direction <= 0 && value - low > amplitude ? 1 : direction >= 0 && high - value > amplitude ? -1 : 0;
+    const swung =
+      direction <= 0 && value - low > amplitude ? 1 : direction >= 0 && high - value > amplitude ? -1 : 0;
     if (swung) [low, high, direction, count] = [value, value, swung, count + 1];
   }
   return count;

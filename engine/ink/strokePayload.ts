@@ -34,7 +34,9 @@ const isPoint = (row: unknown): boolean =>
 function pointsFrom(rows: (number | null | undefined)[][]): Float32Array {
   const points = new Float32Array(rows.length * STRIDE);
   // A pen without a sensor reports 0 or 1 throughout, and still meant a line of normal width.
-  const unsensed = [0, 1].some((end) => rows.every((row) => onGrid(clamp(row[PRESSURE] ?? 0, 0, 1), PRESSURE) === end));
+  const unsensed = [0, 1].some((end) =>
+    rows.every((row) => onGrid(clamp(row[PRESSURE] ?? 0, 0, 1), PRESSURE) === end),
+  );
   const start = rows[0][3] ?? 0;
   rows.forEach(([x, y, pressure, time, tilt], at) => {
     const force = unsensed ? 0.5 : clamp(pressure ?? 0.5, 0, 1);

@@ -1,4 +1,4 @@
-import type { Id } from './ids';
+import { idFromHex, type Id } from './ids';
 
 export const ASSET_KINDS = ['image', 'gif', 'audio', 'video', 'pdf', 'font'] as const;
 export type AssetKind = (typeof ASSET_KINDS)[number];
@@ -15,4 +15,4 @@ export interface Asset {
 
 /** The same bytes have the same id on every device, so an asset is stored once and never needs remapping. */
 export const assetIdOf = (hash: string): Id =>
-  `${hash.slice(0, 8)}-${hash.slice(8, 12)}-8${hash.slice(13, 16)}-8${hash.slice(17, 20)}-${hash.slice(20, 32)}`;
+  idFromHex(`${hash.slice(0, 12)}8${hash.slice(13, 16)}8${hash.slice(17)}`);

@@ -1,7 +1,8 @@
+import { hexToBytes } from '@noble/hashes/utils.js';
 import type { SQLiteBindValue } from 'expo-sqlite';
 
 import type { ObjectRef } from '@/engine/document/change';
-import { idFromBytes, idToBytes, type Id } from '@/engine/model/ids';
+import { idFromHex, idToBytes, type Id } from '@/engine/model/ids';
 import { payloadToJson } from '@/engine/objects/json';
 import type { Body } from '@/engine/objects/kind';
 import { referencesOf } from '@/engine/objects/operations';
@@ -13,13 +14,13 @@ import { query, runForRows, type Database } from './database';
 export type PageKeys = ReadonlyMap<Id, number>;
 
 interface ObjectRow {
-  id: Uint8Array;
+  id: string;
   kind: number;
   z: number;
   locked: number;
   updated_at: number;
   author_id: string | null;
-  body: Uint8Array | string;
+  body: string;
 }
 
 function encodeBody(object: CanvasObject): Uint8Array | string {
@@ -30,10 +31,10 @@ function encodeBody(object: CanvasObject): Uint8Array | string {
   );
 }
 
-function decodeBody(kindName: CanvasObject['kind'], body: ObjectRow['body']): Body<unknown> {
+function decodeBody(kindName: CanvasObject['kind'], body: string): Body<unknown> {
   const { packing, schema } = kindOf({ kind: kindName });
-  if (packing) return packing.unpack(body as Uint8Array);
-  const json = JSON.parse(body as string) as Body<unknown>;
+  if (packing) return packing.unpack(hexToBytes(body));
+  const json = JSON.parse(body) as Body<unknown>;
   return { ...json, payload: schema.parse(json.payload) };
 }
 
@@ -41,7 +42,7 @@ function objectFromRow(row: ObjectRow, pageId: Id): CanvasObject {
   const kind = KIND_NAMES[row.kind] as CanvasObject['kind'];
   return {
     ...decodeBody(kind, row.body),
-    id: idFromBytes(row.id),
+    id: idFromHex(row.id),
     pageId,
     kind,
     z: row.z,
@@ -51,10 +52,13 @@ function objectFromRow(row: ObjectRow, pageId: Id): CanvasObject {
   } as CanvasObject;
 }
 
+/** Blobs are read as hex: on the web, expo-sqlite returns them as views of memory that it has already reused. */
 export async function readObjects(notebookId: Id, pageId: Id): Promise<CanvasObject[]> {
   const rows = await query((database) =>
     database.getAllAsync<ObjectRow>(
-      `SELECT id, kind, z, locked, updated_at, author_id, body FROM objects
+      `SELECT lower(hex(id)) AS id, kind, z, locked, updated_at, author_id,
+         iif(typeof(body) = 'blob', hex(body), body) AS body
+       FROM objects
        WHERE page_key = (SELECT key FROM pages WHERE notebook_id = ? AND id = ?)`,
       [notebookId, pageId],
     ),

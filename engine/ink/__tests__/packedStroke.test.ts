@@ -9,7 +9,10 @@ import { packStroke, unpackStroke } from '../packedStroke';
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const strokes = fc
   .record({
-    points: fc.array(fc.tuple(between(-20_000, 20_000), between(0, 900), between(0, 1), fc.nat(60_000), fc.nat(90)), { minLength: 1 }),
+    points: fc.array(
+      fc.tuple(between(-20_000, 20_000), between(0, 900), between(0, 1), fc.nat(60_000), fc.nat(90)),
+      { minLength: 1 },
+    ),
     color: fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`),
     width: between(0.5, 20),
     style: fc.constantFrom(...PEN_STYLES),

@@ -12,7 +12,11 @@ import { acquireNotebook, saveAll, savingFails } from '../openNotebooks';
 jest.mock('@/services/files/assetFiles', () => ({ assetFiles: { list: async () => [] } }));
 
 const sql = (statement) => query((database) => database.execAsync(statement));
-const line = (pageId, count = 3) => aStroke(pageId, Array.from({ length: count }, (_, at) => [at, (at * 37) % 91]));
+const line = (pageId, count = 3) =>
+  aStroke(
+    pageId,
+    Array.from({ length: count }, (_, at) => [at, (at * 37) % 91]),
+  );
 
 let id, document, page;
 beforeEach(async () => {
@@ -78,7 +82,10 @@ test('undoing "add page" puts nothing in the bin', async () => {
 test('the bin keeps a notebook for 30 days', async () => {
   const isThere = async () => (await listNotebooks()).some((notebook) => notebook.id === id);
   await setNotebookBinned(id, true);
-  for (const [days, expected] of [[29, true], [2, false]]) {
+  for (const [days, expected] of [
+    [29, true],
+    [2, false],
+  ]) {
     jest.setSystemTime(Date.now() + days * 86_400_000);
     await sweepStorage();
     expect(await isThere()).toBe(expected);
@@ -86,10 +93,18 @@ test('the bin keeps a notebook for 30 days', async () => {
 });
 
 test('a notebook that fails part way through storing leaves nothing', async () => {
-  const countRows = () => query((database) => database.getFirstAsync('SELECT (SELECT count(*) FROM pages) + (SELECT count(*) FROM objects) + (SELECT count(*) FROM notebooks) AS rows'));
+  const countRows = () =>
+    query((database) =>
+      database.getFirstAsync(
+        'SELECT (SELECT count(*) FROM pages) + (SELECT count(*) FROM objects) + (SELECT count(*) FROM notebooks) AS rows',
+      ),
+    );
   const before = await countRows();
   const pages = [aPage(), aPage({}, 'a1')];
-  const objectsOf = async (pageId) => (pageId === pages[0].id ? Array.from({ length: 2100 }, () => line(pageId)) : Promise.reject(new Error('damaged')));
+  const objectsOf = async (pageId) =>
+    pageId === pages[0].id
+      ? Array.from({ length: 2100 }, () => line(pageId))
+      : Promise.reject(new Error('damaged'));
   await expect(storeNotebook({ notebook: aNotebook(), pages, objectsOf })).rejects.toThrow('damaged');
   expect(await countRows()).toEqual(before);
 });
