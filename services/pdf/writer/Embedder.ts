@@ -1,5 +1,5 @@
 import type { PDFDocument, PDFRef } from '@cantoo/pdf-lib';
-import { create } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 import type { Blend } from '@/engine/drawing/ops';
 
@@ -33,11 +33,19 @@ export class Embedder {
     private readonly surroundings: Surroundings,
   ) {}
 
+  /** `bytes` hold a single face. */
   addFont(key: string, bytes: Uint8Array): void {
-    const file = create(bytes);
-    const font = 'fonts' in file ? file.fonts[0] : file;
-    const canSubset = font.type !== 'WOFF2' && !font.COLR && !('CFF2' in font && font.CFF2);
-    this.fonts.set(key, (canSubset ? subsetFont : drawnFont)(this.document.context, font));
+    const font = create(bytes) as Font & { readonly directory: { tables: Record<string, unknown> } };
+    const { tables } = font.directory;
+    const colors = { COLR: font.COLR, CPAL: font.CPAL };
+    // While fontkit sees these tables, it cannot read the outlines of composite glyphs.
+    delete tables.COLR;
+    delete tables.sbix;
+    const { context } = this.document;
+    this.fonts.set(
+      key,
+      colors.COLR || tables.CFF2 ? drawnFont(context, font, colors) : subsetFont(context, font),
+    );
   }
 
   font(key: string): EmbeddedFont {

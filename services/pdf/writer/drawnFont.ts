@@ -9,6 +9,8 @@ import { hex, numbers, pathSyntax } from './syntax';
 const GLYPHS_A_FONT = 256;
 const VERBS = { moveTo: MOVE, lineTo: LINE, quadraticCurveTo: QUAD, bezierCurveTo: CUBIC, closePath: CLOSE };
 
+type ColorTables = Pick<Font, 'COLR' | 'CPAL'>;
+
 /** In thousandths of the size, which is what viewers expect of a font's units. */
 function fillSyntax({ path }: Glyph, scale: number): string {
   const flat = path.commands.flatMap(({ command, args }) => [
@@ -18,17 +20,22 @@ function fillSyntax({ path }: Glyph, scale: number): string {
   return flat.length ? `${pathSyntax(flat)} f` : '';
 }
 
-function glyphSyntax(glyph: Glyph, scale: number): string {
-  // A layer with no colour of its own takes the text's.
-  const layers = glyph.layers?.map(({ glyph: layer, color }) => {
+function glyphSyntax(glyph: Glyph, font: Font, { COLR, CPAL }: ColorTables): string {
+  const scale = 1000 / font.unitsPerEm;
+  const base = COLR?.baseGlyphRecord?.find(({ gid }) => gid === glyph.id);
+  const layers =
+    base && COLR?.layerRecords.slice(base.firstLayerIndex, base.firstLayerIndex + base.numLayers);
+  const drawings = layers?.map(({ gid, paletteIndex }) => {
+    // A layer with no colour of its own takes the text's.
+    const color = CPAL?.colorRecords[paletteIndex];
     const paint = color ? `${numbers([color.red / 255, color.green / 255, color.blue / 255], 4)} rg` : '';
-    return `q ${paint} ${fillSyntax(layer, scale)} Q`;
-  });
-  return `${numbers([glyph.advanceWidth * scale])} 0 d0\n${layers?.join('\n') ?? fillSyntax(glyph, scale)}`;
+    return `q ${paint} ${fillSyntax(font.getGlyph(gid), scale)} Q`;
+  }) ?? [fillSyntax(glyph, scale)];
+  return [`${numbers([glyph.advanceWidth * scale])} 0 d0`, ...drawings].join('\n');
 }
 
-/** Embeds glyphs as drawings, in Type 3 fonts: for colour fonts and WOFF2, which cannot be subset. */
-export function drawnFont(context: PDFContext, font: Font): EmbeddedFont {
+/** Embeds glyphs as drawings, in Type 3 fonts: for colour and CFF2 fonts, which PDF cannot hold as they are. */
+export function drawnFont(context: PDFContext, font: Font, colors: ColorTables): EmbeddedFont {
   const scale = 1000 / font.unitsPerEm;
   const glyphs: Glyph[] = [];
   const places = new Map<number, number>();
@@ -36,7 +43,9 @@ export function drawnFont(context: PDFContext, font: Font): EmbeddedFont {
 
   const writePart = (ref: PDFRef, part: readonly Glyph[]): void => {
     const names = part.map((_, code) => `g${code}`);
-    const drawings = part.map((glyph) => context.register(context.flateStream(glyphSyntax(glyph, scale))));
+    const drawings = part.map((glyph) =>
+      context.register(context.flateStream(glyphSyntax(glyph, font, colors))),
+    );
     const { minX, minY, maxX, maxY } = font.bbox;
     context.assign(
       ref,

@@ -1,4 +1,5 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
+import bidiFactory from 'bidi-js';
 
 import type { WordOp } from '../protocol';
 import type { EmbeddedFont } from './embeddedFont';
@@ -10,11 +11,23 @@ const FAKE_BOLD_STROKE = 1 / 32;
 /** These scripts reorder their letters, so the glyphs alone do not spell the word. */
 const REORDERING = /[\u0900-\u0dff\u1000-\u109f\u1780-\u17ff]/;
 
+const bidi = bidiFactory();
+
+/** Brackets face the other way in right-to-left text, which fontkit leaves to its caller. */
+const mirrored = (text: string): string =>
+  Array.from(text, (character) => bidi.getMirroredCharacter(character) ?? character).join('');
+
 /** Shapes a word and shows it, with its kerning and marks, where the screen's layout put it. */
 export function wordSyntax(word: WordOp, embedded: EmbeddedFont, nameOf: (font: PDFRef) => string): string {
   const { text, size, origin } = word;
   const { font } = embedded;
-  const { glyphs, positions } = font.layout(text, undefined, undefined, undefined, word.rtl ? 'rtl' : 'ltr');
+  const { glyphs, positions } = font.layout(
+    word.rtl ? mirrored(text) : text,
+    undefined,
+    undefined,
+    undefined,
+    word.rtl ? 'rtl' : 'ltr',
+  );
   const thousandths = (length: number): string => numbers([(length * 1000) / font.unitsPerEm]);
 
   let shown = '';
