@@ -38,10 +38,9 @@ export const aMark = (rect, style = {}) => ({
 
 export const isMark = (red, green, blue) => red > 230 && green < 40 && blue > 230;
 
-/** Exports `pages`, each with optional `ops` and `links`, and gives the result as a file. `fonts` are paths. */
-export async function exported(source, pages, fonts = []) {
+/** Exports `pages`, each with optional `ops` and `links`, and gives the result as a file. */
+export async function exported(source, pages) {
   await ask('beginExport', 'test', { title: 'Test', source, pages });
-  for (const path of fonts) await ask('addExportFont', 'test', path, new Uint8Array(readFileSync(path)));
   for (const [index, { ops = [], links = [] }] of pages.entries()) {
     if (ops.length + links.length) await ask('markPage', 'test', index, { ops, links });
   }

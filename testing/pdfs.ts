@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import { PDFDocument, PDFString, StandardFonts } from '@cantoo/pdf-lib';
 import { PNG } from 'pngjs';
 
+import { SHARED_DATA } from './sharedData';
+
 /** qpdf and poppler are the other viewers that exports are checked in. */
 export const hasPdfTools = ['qpdf', 'pdftoppm'].every((tool) => !spawnSync(tool, ['-h']).error);
 
@@ -104,8 +106,7 @@ export async function aPdf(pageCount = 3, change = (_document, _pages) => {}) {
 
 /** The real files that `SHARED_DATA` lists under a folder, with the facts that it gives for each. None without it. */
 export function sharedFiles(folderName) {
-  const root = process.env.SHARED_DATA;
-  const rows = root ? readFileSync(join(root, 'files.tsv'), 'utf8').split('\n') : [];
+  const rows = SHARED_DATA ? readFileSync(join(SHARED_DATA, 'files.tsv'), 'utf8').split('\n') : [];
   return rows
     .filter((row) => row.startsWith(`${folderName}/`))
     .map((row) => {
@@ -114,6 +115,6 @@ export function sharedFiles(folderName) {
         .at(-1)
         .split('; ')
         .map((fact) => fact.split(/=(.*)/, 2));
-      return { ...Object.fromEntries(facts), name: cells[0], path: join(root, cells[0]) };
+      return { ...Object.fromEntries(facts), name: cells[0], path: join(SHARED_DATA, cells[0]) };
     });
 }
