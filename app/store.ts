@@ -13,6 +13,7 @@ import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
 import { plannerSlice } from '@/modules/planner';
 import { preferencesSlice } from '@/modules/preferences';
+import { shapesSlice } from '@/modules/shapes';
 import { textSlice } from '@/modules/text';
 
 const REMEMBERED = [
@@ -25,6 +26,7 @@ const REMEMBERED = [
   fontsSlice,
   textSlice,
   eraserSlice,
+  shapesSlice,
   exportSlice,
 ] as const;
 

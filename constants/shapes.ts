@@ -17,5 +17,4 @@ export const HANDLE_REACH = { touch: 22, pen: 12, mouse: 10 } as const;
  */
 export const LETTER_SIZE = { closed: 30, open: 48 } as const;
 
-export const SHAPE_COLORS = ['#111827', '#2563EB', '#DC2626', '#059669', '#D97706', '#7C3AED'] as const;
 export const FILL_COLORS = ['#60A5FA', '#F87171', '#34D399', '#FBBF24', '#A78BFA', '#9CA3AF'] as const;

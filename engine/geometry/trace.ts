@@ -1,4 +1,4 @@
-import { clamp, distance, type Point } from './point';
+import { distance, type Point } from './point';
 import { between, sum } from './vector';
 
 /** Points joined by straight lines. */
@@ -35,7 +35,8 @@ export function nearestOnTrace(trace: Trace, { x, y }: Point): Point {
     const from = trace[at - 1];
     const dx = trace[at].x - from.x;
     const dy = trace[at].y - from.y;
-    const along = clamp(((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+    const share = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
+    const along = share < 0 ? 0 : share > 1 ? 1 : share;
     const footX = from.x + along * dx;
     const footY = from.y + along * dy;
     const squared = (footX - x) * (footX - x) + (footY - y) * (footY - y);

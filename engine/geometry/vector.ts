@@ -19,8 +19,10 @@ export const unit = (vector: Point): Point => times(vector, 1 / (lengthOf(vector
 /** A quarter turn clockwise. */
 export const perpendicular = ({ x, y }: Point): Point => ({ x: -y, y: x });
 
-export const between = (from: Point, to: Point, share: number): Point =>
-  plus(from, times(minus(to, from), share));
+export const between = (from: Point, to: Point, share: number): Point => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
 
 /** Degrees clockwise from `a` to `b`, from -180 to 180. */
 export const angleBetween = (a: Point, b: Point): number =>

@@ -93,3 +93,12 @@ export function dragOut(choice: ShapeChoice, from: Point, pointer: Point, constr
     }
   }
 }
+
+/** The kind whose options apply to a figure, however it was made. A polygon with free corners has none, like a triangle. */
+export function kindOfFigure({ form, points, heads }: Figure): ShapeKind {
+  if (form === 'regular') return 'polygon';
+  if (form === 'polygon') return points.length === 3 ? 'triangle' : 'diamond';
+  if (form === 'rectangle' || form === 'ellipse' || form === 'star' || form === 'axes') return form;
+  if (heads !== 'none') return 'arrow';
+  return form === 'arc' || form === 'curve' ? 'curve' : 'line';
+}

@@ -15,5 +15,6 @@ export { default as pens } from './pens.json';
 export { default as planner } from './planner.json';
 export { default as ruler } from './ruler.json';
 export { default as settings } from './settings.json';
+export { default as shapes } from './shapes.json';
 export { default as text } from './text.json';
 export { default as zoomWindow } from './zoomWindow.json';

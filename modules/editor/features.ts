@@ -6,6 +6,7 @@ import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
 import { rulerFeature } from '@/modules/ruler';
+import { shapesFeature } from '@/modules/shapes';
 import { textFeature } from '@/modules/text';
 import { zoomWindowFeature } from '@/modules/zoomWindow';
 
@@ -17,6 +18,7 @@ export const FEATURES: readonly EditorFeature[] = [
   pensFeature,
   eraserFeature,
   textFeature,
+  shapesFeature,
   zoomWindowFeature,
   rulerFeature,
   readFeature,

@@ -10,6 +10,7 @@ export {
   withNotebook,
   type OpenNotebook,
 } from './openNotebooks';
+export { PaperSample } from './PaperSample';
 export { SaveWarning } from './SaveWarning';
 export { selectChosenTool, selectPreviousTool, toolChosen, toolSlice, toolsReset } from './toolSlice';
 export { travel } from './travel';

@@ -7,9 +7,10 @@ import { Sheet, type Closable } from '@/components/Sheet';
 import { SliderField } from '@/components/SliderField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { PEN_WIDTH_RANGE } from '@/constants/limits';
-import { DASHES, PEN_STYLES, TIPS } from '@/engine/ink/inkStyle';
+import { PEN_STYLES, TIPS } from '@/engine/ink/inkStyle';
 import type { Pen } from '@/engine/tools/PenTool';
 import { ColorField } from '@/modules/colors';
+import { DashField, HoldSwitch } from '@/modules/shapes';
 
 import { colorsOf } from './PenQuickRow';
 import { PenSample } from './PenSample';
@@ -72,14 +73,7 @@ export function PenSheet({ kit, onClose }: Closable & { readonly kit: Kit }): Re
         onChange={(width) => set({ width })}
       />
       <PresetEditor kit={kit} />
-      {isPen && (
-        <SegmentedControl
-          label={t('pens.line')}
-          choices={DASHES.map((value) => ({ value, label: t(`pens.dashes.${value}`) }))}
-          value={pen.dash}
-          onChange={(dash) => set({ dash })}
-        />
-      )}
+      {isPen && <DashField value={pen.dash} onChange={(dash) => set({ dash })} />}
       {isPen && pen.style === 'fountain' && (
         <>
           <SliderField
@@ -113,6 +107,7 @@ export function PenSheet({ kit, onClose }: Closable & { readonly kit: Kit }): Re
           onChange={(value) => dispatch(snapsToTextSet(value))}
         />
       )}
+      <HoldSwitch />
     </Sheet>
   );
 }
