@@ -77,13 +77,14 @@ const coordinate = (value: number): number => rounded(clamp(value, -FARTHEST, FA
 /** The body of a shape whose points are given on the page. Its frame is the upright box around its outline. */
 export function shapeBody(shape: ShapePayload): Body<ShapePayload> {
   const onPage = shape.points.map(({ x, y }) => ({ x: coordinate(x), y: coordinate(y) }));
-  const { minX, minY, maxX, maxY } = boundsOfPoints(traceOf({ ...shape, points: onPage }));
+  const radius = coordinate(shape.radius);
+  const { minX, minY, maxX, maxY } = boundsOfPoints(traceOf({ ...shape, points: onPage, radius }));
   const [x, y] = [coordinate(minX), coordinate(minY)];
   const payload = {
     ...shape,
     points: onPage.map((point) => ({ x: rounded(point.x - x), y: rounded(point.y - y) })),
     width: rounded(clamp(shape.width, SHAPE_WIDTH_RANGE.min, SHAPE_WIDTH_RANGE.max)),
-    radius: coordinate(shape.radius),
+    radius,
   };
   return { x, y, w: rounded(coordinate(maxX) - x), h: rounded(coordinate(maxY) - y), rotation: 0, payload };
 }

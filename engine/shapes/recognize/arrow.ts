@@ -10,7 +10,7 @@ import { tidyEnds } from './tidy';
 const BARB_ANGLE = { min: 6, max: 100 };
 const HEAD_ANGLE = { min: 25, max: 165 };
 /** As shares of the shaft's length. */
-const BARB_LENGTH = { min: 0.04, max: 0.95 };
+const BARB_LENGTH = { min: 0.025, max: 0.95 };
 const STRAIGHT_SHAFT = 0.11;
 
 /** Where the stroke, having gone nearly as far from its start as it ever does, first turns back. */
@@ -20,7 +20,7 @@ function tipIndex(points: Trace): number {
   let tip = 0;
   for (let at = 1; at < points.length; at++) {
     if (reach[at] > reach[tip]) tip = at;
-    else if (reach[tip] > 0.75 * farthest && reach[at] < 0.975 * reach[tip]) break;
+    else if (reach[tip] > 0.75 * farthest && reach[at] < 0.985 * reach[tip]) break;
   }
   return tip;
 }

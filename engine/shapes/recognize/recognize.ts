@@ -10,7 +10,7 @@ import { openShapeOf } from './openShapes';
 
 const POINTS = 129;
 /** Steps shorter than this share of the span are the tremor of a slow or resting hand, and would count as length. */
-const TREMOR = 0.02;
+const TREMOR = 0.015;
 
 function steadied(stroke: Trace, leastStep: number): Trace {
   const kept = [stroke[0]];

@@ -52,7 +52,7 @@ export function regularFit(model: Trace, corners: Trace, tolerance = NEARLY_REGU
   const gaps = model.map((point, at) => distance(mapPoint(placedAt(angle), point), corners[at]));
   if (mean(gaps) > tolerance * size) return undefined;
   const tips = model.filter((point) => lengthOf(point) > 0.99).length;
-  return placedAt(snapAngle(angle, 180 / tips, 1.5 * LEVEL_TOLERANCE));
+  return placedAt(snapAngle(angle, 180 / tips, LEVEL_TOLERANCE));
 }
 
 /** Makes it equilateral, right-angled or isosceles if it nearly is. */
