@@ -66,8 +66,11 @@ describe('the recogniser', () => {
         const stroke = sketched(corners).map((point) => mapPoint(matrix, point));
         const match = recognize(turn % 2 ? stroke.reverse() : stroke);
         expect(match?.label).toBe(label);
-        if (match)
-          expect(misfitOf(traceOf(match.figure), stroke).typical).toBeLessThan(0.07 * spanOf(stroke));
+        if (!match) continue;
+        // An arrow's trace is its shaft alone, so there the ink is what the trace must lie on.
+        const trace = traceOf(match.figure);
+        const misfit = label === 'arrow' ? misfitOf(trace, stroke) : misfitOf(stroke, trace);
+        expect(misfit.typical).toBeLessThan(0.03 * spanOf(stroke));
       }
     },
   );
