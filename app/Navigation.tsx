@@ -9,6 +9,7 @@ import type { Routes, TabRoutes } from '@/hooks/useAppNavigation';
 import { usePalette, useScheme } from '@/hooks/useTheme';
 import { FontsScreen } from '@/modules/fonts';
 import { Bin, NewNotebookForm } from '@/modules/library';
+import { Search } from '@/modules/search';
 
 import { EditorScreen } from './screens/EditorScreen';
 import { LibraryScreen } from './screens/LibraryScreen';
@@ -27,6 +28,7 @@ const LINKING: LinkingOptions<Routes> = {
       Tabs: {
         screens: {
           Library: '',
+          Search: 'search',
           Settings: 'settings',
         },
       },
@@ -42,6 +44,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Search" component={Search} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

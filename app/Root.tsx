@@ -9,6 +9,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { NoticeBar } from '@/components/NoticeBar';
 import { PdfHostView } from '@/services/pdf/connection';
+import { SearchIndexing } from '@/modules/search';
 
 import { Navigation } from './Navigation';
 import { StorageGate } from './StorageGate';
@@ -24,6 +25,7 @@ export function Root(): ReactElement {
             <Themed>
               <StorageGate>
                 <Navigation />
+                <SearchIndexing />
                 <NoticeBar />
                 <PdfHostView />
               </StorageGate>

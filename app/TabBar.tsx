@@ -16,6 +16,7 @@ import { themedStyles, useScheme } from '@/hooks/useTheme';
 
 const TABS: Record<keyof TabRoutes, { glyph: Glyph; label: ParseKeys }> = {
   Library: { glyph: 'book', label: 'library.title' },
+  Search: { glyph: 'search', label: 'search.title' },
   Settings: { glyph: 'settings', label: 'settings.title' },
 };
 

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Library: undefined;
+  Search: undefined;
   Settings: undefined;
 };
 

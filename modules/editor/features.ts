@@ -1,10 +1,12 @@
 import { comfortFeature } from '@/modules/comfort';
 import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
+import { linksFeature } from '@/modules/links';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
+import { searchFeature } from '@/modules/search';
 import { rulerFeature } from '@/modules/ruler';
 import { shapesFeature } from '@/modules/shapes';
 import { textFeature } from '@/modules/text';
@@ -21,11 +23,13 @@ export const FEATURES: readonly EditorFeature[] = [
   shapesFeature,
   zoomWindowFeature,
   rulerFeature,
+  linksFeature,
   readFeature,
   pagesFeature,
   comfortFeature,
   pdfFeature,
   exportFeature,
+  searchFeature,
 ];
 
 export const TOOLBAR = FEATURES.flatMap(({ toolbar = [] }) => toolbar);

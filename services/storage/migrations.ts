@@ -76,5 +76,28 @@ export const MIGRATIONS: readonly string[] = [
     italic INTEGER NOT NULL,
     removed INTEGER NOT NULL DEFAULT 0
   );
+
+  -- The search index. No foreign key to pages: the indexer must see what is gone, to take its terms out.
+  CREATE TABLE search_pages (
+    page_key INTEGER PRIMARY KEY,
+    revision INTEGER NOT NULL,
+    has_pdf_text INTEGER
+  );
+
+  CREATE TABLE search_texts (
+    page_key INTEGER PRIMARY KEY REFERENCES search_pages ON DELETE CASCADE,
+    typed TEXT NOT NULL,
+    pdf TEXT
+  );
+
+  CREATE TABLE search_terms (
+    block INTEGER NOT NULL,
+    term TEXT NOT NULL,
+    pages INTEGER NOT NULL,
+    PRIMARY KEY (block, term)
+  ) WITHOUT ROWID;
+
+  -- Gives a search its page numbers without reading the pages.
+  CREATE INDEX pages_in_order ON pages (notebook_id, deleted_at, body ->> 'order', id);
   `,
 ];

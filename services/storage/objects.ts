@@ -5,7 +5,7 @@ import type { ObjectRef } from '@/engine/document/change';
 import { idFromHex, idToBytes, type Id } from '@/engine/model/ids';
 import { payloadToJson } from '@/engine/objects/json';
 import type { Body } from '@/engine/objects/kind';
-import { referencesOf } from '@/engine/objects/operations';
+import { referencesOf, textOf } from '@/engine/objects/operations';
 import { KIND_NAMES, kindOf, type CanvasObject } from '@/engine/objects/registry';
 
 import { query, runForRows, type Database } from './database';
@@ -53,17 +53,36 @@ function objectFromRow(row: ObjectRow, pageId: Id): CanvasObject {
 }
 
 /** Blobs are read as hex: on the web, expo-sqlite returns them as views of memory that it has already reused. */
+const COLUMNS = `lower(hex(id)) AS id, kind, z, locked, updated_at, author_id,
+  iif(typeof(body) = 'blob', hex(body), body) AS body`;
+
 export async function readObjects(notebookId: Id, pageId: Id): Promise<CanvasObject[]> {
   const rows = await query((database) =>
     database.getAllAsync<ObjectRow>(
-      `SELECT lower(hex(id)) AS id, kind, z, locked, updated_at, author_id,
-         iif(typeof(body) = 'blob', hex(body), body) AS body
-       FROM objects
+      `SELECT ${COLUMNS} FROM objects
        WHERE page_key = (SELECT key FROM pages WHERE notebook_id = ? AND id = ?)`,
       [notebookId, pageId],
     ),
   );
   return rows.map((row) => objectFromRow(row, pageId));
+}
+
+const KINDS_WITH_TEXT = KIND_NAMES.flatMap((kind, at) => (kindOf({ kind }).text ? at : []));
+
+/** The text of each of these pages' objects, from the top down, by page key. It reads no ink. */
+export async function readTypedTexts(pageKeys: readonly number[]): Promise<Map<number, string>> {
+  const rows = await query((database) =>
+    database.getAllAsync<ObjectRow & { page_key: number }>(
+      `SELECT page_key, ${COLUMNS} FROM objects
+       WHERE page_key IN (SELECT value FROM json_each(?)) AND kind IN (${KINDS_WITH_TEXT.join()})
+       ORDER BY objects.body ->> 'y', objects.id`,
+      [JSON.stringify(pageKeys)],
+    ),
+  );
+  const texts = new Map<number, string>();
+  for (const row of rows)
+    texts.set(row.page_key, `${texts.get(row.page_key) ?? ''}${textOf(objectFromRow(row, ''))} `);
+  return texts;
 }
 
 const rowKey = (keys: PageKeys, { pageId, id }: ObjectRef): SQLiteBindValue[] => [
