@@ -8,6 +8,7 @@ import { comfortSlice } from '@/modules/comfort';
 import { eraserSlice } from '@/modules/eraser';
 import { exportSlice } from '@/modules/export';
 import { fontsSlice } from '@/modules/fonts';
+import { lassoSlice } from '@/modules/lasso';
 import { librarySlice } from '@/modules/library';
 import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
@@ -19,6 +20,7 @@ import { textSlice } from '@/modules/text';
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
+  lassoSlice,
   plannerSlice,
   colorsSlice,
   comfortSlice,

@@ -7,6 +7,7 @@ export { default as eraser } from './eraser.json';
 export { default as export } from './export.json';
 export { default as files } from './files.json';
 export { default as fonts } from './fonts.json';
+export { default as lasso } from './lasso.json';
 export { default as library } from './library.json';
 export { default as links } from './links.json';
 export { default as notebook } from './notebook.json';

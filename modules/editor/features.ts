@@ -2,6 +2,7 @@ import { comfortFeature } from '@/modules/comfort';
 import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
 import { linksFeature } from '@/modules/links';
+import { lassoFeature } from '@/modules/lasso';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
@@ -21,6 +22,9 @@ export const FEATURES: readonly EditorFeature[] = [
   eraserFeature,
   textFeature,
   shapesFeature,
+  lassoFeature([
+    // What other modules add to the selection's menu.
+  ]),
   zoomWindowFeature,
   rulerFeature,
   linksFeature,

@@ -5,6 +5,7 @@ import { PaperSheet } from './PaperSheet';
 
 export { PageRail, PageStripButton } from './PageRail';
 export { PageStrip } from './PageStrip';
+export { PageThumbnail } from './PageThumbnail';
 export { PaperChoice } from './PaperChoice';
 export { TemplateFields } from './TemplateFields';
 
