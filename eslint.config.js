@@ -32,7 +32,17 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'bench/**/node_modules', 'bench/**/dist'] },
+  {
+    ignores: [
+      'dist',
+      '.expo',
+      'ios',
+      'android',
+      'test-results',
+      'bench/peers/node_modules',
+      'bench/peers/dist',
+    ],
+  },
   expo,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
@@ -62,4 +72,6 @@ module.exports = defineConfig([
     files: ['*.js', 'scripts/**', 'testing/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
+  // The peers' packages are installed only when the benchmark runs.
+  { files: ['bench/peers/*'], rules: { 'import/no-unresolved': 'off' } },
 ]);

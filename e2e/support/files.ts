@@ -1,11 +1,12 @@
+import type { Page } from '@playwright/test';
 import JSZip from 'jszip';
 
-import { download, pageReady, pickFiles, press } from './app';
+import { download, pageReady, pickFiles, press, type Files } from './app';
 
 const NOW = '2027-01-01T00:00:00Z';
 
 /** A stroke through `[x, y, pressure?]` points, with only the fields that the format requires. */
-export const strokeJson = (points, payload = {}, fields = {}) => ({
+export const strokeJson = (points: number[][], payload = {}, fields = {}) => ({
   kind: 'stroke',
   ...{ x: 0, y: 0, w: 0, h: 0, rotation: 0, locked: false },
   payload: {
@@ -20,9 +21,12 @@ export const strokeJson = (points, payload = {}, fields = {}) => ({
 });
 
 /** A notebook file as another tool would write it, from a list of objects for each page. */
-export async function notebookFile(pages, { title = 'Imported', schemaVersion = '1.0', page = {} } = {}) {
+export async function notebookFile(
+  pages: object[][],
+  { title = 'Imported', schemaVersion = '1.0', page = {} } = {},
+) {
   const zip = new JSZip();
-  const add = (name, json) => zip.file(name, JSON.stringify(json));
+  const add = (name: string, json: unknown) => zip.file(name, JSON.stringify(json));
   add('manifest.json', { schemaVersion });
   add('notebook.json', {
     id: 'n',
@@ -65,13 +69,13 @@ export async function notebookFile(pages, { title = 'Imported', schemaVersion = 
 }
 
 /** From the Library (or a blank tab) to the Editor of the file's notebook. */
-export async function openFile(page, file) {
+export async function openFile(page: Page, file: Files) {
   if (page.url() === 'about:blank') await page.goto('/');
   await pickFiles(page, 'Open file', file);
   await pageReady(page);
 }
 
-export async function exportFile(page) {
+export async function exportFile(page: Page) {
   await press(page, 'Export');
   return download(page, 'Export notebook file');
 }
