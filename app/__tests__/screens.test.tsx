@@ -13,7 +13,7 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-linking', () => ({ createURL: () => 'hnp://' }));
 // Under Jest nothing is laid out, and this list renders no rows until it is.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
 const PATIENT = { timeout: 20_000 };
 const find = (role, name) => screen.findAllByRole(role, { name }, PATIENT).then((found) => found.at(-1));
