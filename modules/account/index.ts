@@ -1,0 +1,3 @@
+export { AccountPanel } from './AccountPanel';
+export { SignInButtons } from './SignInButtons';
+export { useAccount } from './useAccount';

@@ -1,0 +1,3 @@
+import type { AssetBody } from './types';
+
+export const assetBody: AssetBody = async (uri) => ({ uri });

@@ -1,0 +1,10 @@
+import { ApiFailure } from '@/engine/api/ApiFailure';
+
+import { i18n } from '../i18n';
+
+/** What went wrong in a call, in words for the user. */
+export function describeFailure(error: unknown): string {
+  const cause = error instanceof Error ? error.message : String(error);
+  const code = error instanceof ApiFailure ? error.code : 'other';
+  return i18n.t([`account.failures.${code as 'other'}`, 'account.failures.other'], { cause });
+}
