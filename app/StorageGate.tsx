@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { messageOf } from '@/components/notices';
 import { Screen } from '@/components/Screen';
 import { hasUnsavedWork, saveAll } from '@/modules/notebook';
+import { restoreAccount } from '@/services/account/account';
 import { host } from '@/services/platform/host';
 import { query } from '@/services/storage/database';
 import { readFonts } from '@/services/storage/fonts';
@@ -20,6 +21,7 @@ async function openStorage(onBusy: (takeOver: () => void) => void): Promise<void
   // Tidying can wait for the next start, and a full disk must not keep the user from their notebooks.
   await sweepStorage().catch(() => {});
   await readFonts();
+  await restoreAccount();
   host.guardExit(hasUnsavedWork);
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
+import { AccountPanel } from '@/modules/account';
 import { ComfortPanel } from '@/modules/comfort';
 import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen overline={t('settings.overline')} title={t('settings.title')}>
+      <AccountPanel />
       <AppearancePanel />
       <WeekStartPanel />
       <FontsPanel />

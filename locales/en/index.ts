@@ -1,3 +1,4 @@
+export { default as account } from './account.json';
 export { default as bin } from './bin.json';
 export { default as colors } from './colors.json';
 export { default as comfort } from './comfort.json';
