@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+
 import { closeSheet, control, createNotebook, expect, PHONE, press, reopen, test } from './support/app';
 import { expectInk, expectNoInk } from './support/pixels';
 import { cdp, dragFingers, draw, line, onPage, pointer, touch } from './support/pointers';
@@ -177,6 +179,8 @@ test('the zoom window writes small, advances, and wraps to the next ruling', asy
   expect((await frame()).x).toBeCloseTo(x + 100 - start.width / 2, 0);
   await press(page, 'Move to the page in view');
   expect((await frame()).y).toBeCloseTo(start.y, 0);
+  await press(page, 'Ruler');
+  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
   await press(page, 'Close zoom window');
   await expect(page.getByTestId('zoom-frame')).toHaveCount(0);
 });

@@ -6,7 +6,7 @@ const HUES = [
   [43, 'orange'],
   [66, 'yellow'],
   [90, 'lime'],
-  [160, 'green'],
+  [168, 'green'],
   [190, 'teal'],
   [205, 'sky'],
   [235, 'blue'],

@@ -37,8 +37,8 @@ export class Ruler implements Movable {
   place(center: Point, angle: number): void {
     const { width, height, top, bottom } = this.camera.viewport;
     const next = {
-      x: clamp(center.x, 0, width),
-      y: clamp(center.y, Math.min(top, height / 4), height - Math.min(bottom, height / 4)),
+      x: clamp(center.x, RULER.knob, width - RULER.knob),
+      y: clamp(center.y, Math.min(top, height / 2), height - Math.min(bottom, height / 2)),
       angle,
       length: Math.min(RULER.longest, width - 2 * RULER.margin),
     };

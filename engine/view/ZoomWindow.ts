@@ -3,7 +3,7 @@ import { contains, heightOf, inflate, widthOf, type Rect } from '../geometry/rec
 import type { Follow, Movable } from '../input/Drag';
 import type { Page } from '../model/page';
 import { marginLineOf, rulingOf } from '../paper/ruling';
-import type { Camera } from './Camera';
+import type { Camera, Viewport } from './Camera';
 import type { PageSlot } from './PageLayout';
 
 /** The line to write on lies this far down the strip, which leaves room for descenders. */
@@ -15,6 +15,8 @@ const KEPT_SHARE = 0.2;
 const RULINGS_SHOWN = 2.2;
 /** In points: the room left at a page's sides, and before its margin line. */
 const SIDE = 12;
+/** In points: a line is full once its ink comes this near the page's edge. */
+const WRAP_WITHIN = 48;
 /** In pixels: how far outside its frame the window can be taken hold of. */
 const GRAB_REACH = 10;
 
@@ -25,14 +27,24 @@ function baselinesOf(page: Page): readonly number[] {
   return rows?.length ? rows : Array.from({ length: count }, (_, at) => (at + 2) * page.spacing);
 }
 
+const baselineIn = (rect: Rect): number => rect.minY + heightOf(rect) * BASELINE_SHARE;
+
 const lineStartOf = (page: Page): number => (marginLineOf(page) ?? 2 * SIDE) - SIDE;
 
 /** Steers the camera of a magnified strip along the lines of the pages. On the main view it is a frame to drag. */
 export class ZoomWindow implements Movable {
+  private fittedTo?: Viewport;
+  /** Where the strip was before its size last changed. */
+  private kept?: ZoomWindow['place'];
+
   constructor(
     readonly strip: Camera,
     private readonly main: Camera,
-  ) {}
+  ) {
+    strip.pose.subscribe(() => {
+      if (strip.viewport === this.fittedTo) this.kept = this.place;
+    });
+  }
 
   /** What the strip shows, on the page that it writes on. */
   get place(): { slot: PageSlot; rect: Rect } | undefined {
@@ -51,11 +63,15 @@ export class ZoomWindow implements Movable {
     return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
   }
 
-  /** Chooses the magnification that suits the current page's ruling, and goes there. */
-  open(): void {
-    const spacing = this.main.currentSlot?.page.spacing;
+  /** Chooses the magnification that suits the ruling at the strip's present size, keeping its place if it has one. */
+  fit(): void {
+    const { kept } = this;
+    const slot = kept && this.strip.layout.slotOf(kept.slot.page.id);
+    const spacing = (slot ?? this.main.currentSlot)?.page.spacing;
     if (spacing) this.strip.zoomBy(this.strip.viewport.height / (spacing * RULINGS_SHOWN) / this.strip.zoom);
-    this.bringIntoView();
+    this.fittedTo = this.strip.viewport;
+    if (slot) this.moveTo(slot, { x: kept.rect.minX, y: baselineIn(kept.rect) });
+    else this.bringIntoView();
   }
 
   /** Goes to the first line that the main view shows. */
@@ -84,7 +100,7 @@ export class ZoomWindow implements Movable {
     if (!place) return;
     const { slot, rect } = place;
     const { page } = slot;
-    const baseline = rect.minY + heightOf(rect) * BASELINE_SHARE;
+    const baseline = baselineIn(rect);
     const y = baselinesOf(page).find((line) => line > baseline + page.spacing / 2);
     const following = this.strip.layout.slots[slot.index + 1];
     // Without rulings, lines keep their distance from wherever the user began.
@@ -101,7 +117,7 @@ export class ZoomWindow implements Movable {
     const width = widthOf(rect);
     if (inkEnd < rect.maxX - width * ADVANCE_SHARE) return;
     const room = slot.page.width - rect.maxX;
-    if (room < SIDE) return this.nextLine();
+    if (room < SIDE) return inkEnd > slot.page.width - WRAP_WITHIN ? this.nextLine() : undefined;
     const shift = Math.min(room, Math.min(inkEnd, rect.maxX) - width * KEPT_SHARE - rect.minX);
     this.strip.panBy(-shift * this.strip.zoom, 0);
   }
@@ -109,7 +125,7 @@ export class ZoomWindow implements Movable {
   grab(at: Point): Follow | undefined {
     const { frame, main } = this;
     if (!frame || !contains(inflate(frame, GRAB_REACH), at)) return undefined;
-    let held = { x: frame.minX, y: frame.minY + heightOf(frame) * BASELINE_SHARE };
+    let held = { x: frame.minX, y: baselineIn(frame) };
     return ([from], [to]) => {
       held = { x: held.x + to.x - from.x, y: held.y + to.y - from.y };
       const slot = main.slotAt(held);

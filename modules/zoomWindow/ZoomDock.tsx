@@ -47,16 +47,16 @@ function Strip(): ReactElement {
   const [stage] = useState(() => new Stage(document, main.camera.bookmark(), main.input.palmGuard));
   const [zoomWindow] = useState(() => new ZoomWindow(stage.camera, main.camera));
   const height = Math.round(clamp(useWindowDimensions().height * HEIGHT.share, HEIGHT.min, HEIGHT.max));
-  const width = useDerived(stage.camera.pose, () => stage.camera.viewport.width);
+  const viewport = useDerived(stage.camera.pose, () => stage.camera.viewport);
   useStripTool(stage);
   useTouchRules(stage.input);
   useAdvance(stage, zoomWindow);
   useEffect(() => {
-    if (!width) return;
-    zoomWindow.open();
+    if (!viewport.width) return;
+    zoomWindow.fit();
     openWindow.set(zoomWindow);
     return () => openWindow.set(undefined);
-  }, [zoomWindow, width]);
+  }, [zoomWindow, viewport]);
 
   return (
     <SafeAreaView edges={['bottom']} style={styles.dock}>

@@ -31,6 +31,7 @@ test.each([
   ['#475569', 'dark gray'],
   ['#FF0000', 'plain red'],
   ['#1E3A8A', 'dark blue'],
+  ['#059669', 'dark green'],
   ['#92400E', 'plain brown'],
   ['#FBCFE8', 'pale pink'],
 ])('%s is called %s', (hex, name) => {

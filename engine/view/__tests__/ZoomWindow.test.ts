@@ -14,7 +14,7 @@ function opened(paper = 'lined') {
     return camera;
   });
   const window = new ZoomWindow(strip, main);
-  window.open();
+  window.fit();
   const at = () => {
     const { slot, rect } = window.place;
     const line = rect.minY + (rect.maxY - rect.minY) * BASELINE_SHARE;
@@ -66,6 +66,26 @@ test('its frame is dragged from ruling to ruling', () => {
   expect(window.grab({ x: 300, y: 400 })).toBeUndefined();
   window.grab(from)([from], [{ x: from.x + 100 * main.zoom, y: from.y + 50 * main.zoom }]);
   expect(at()).toEqual({ page: 0, left: 153, line: 110 });
+});
+
+test('it keeps its place when the device is turned', () => {
+  const { window, at } = opened();
+  window.nextLine();
+  window.step(1);
+  const before = at();
+  window.strip.setViewport({ width: 740, height: 96, density: 3, top: 96, bottom: 96 });
+  window.fit();
+  expect(at()).toEqual(before);
+});
+
+test('a wide strip does not wrap while the line still has room', () => {
+  const { window, at } = opened();
+  window.magnify(0.25);
+  window.step(1);
+  window.advancePast(500);
+  expect(at().line).toBe(66);
+  window.advancePast(570);
+  expect(at().line).toBe(88);
 });
 
 test('magnifying keeps the line and the place along it', () => {
