@@ -25,5 +25,5 @@ export function DrawingImage({ ops, width, height, zoom = 1 }: Props): ReactElem
     );
     return () => void (wanted = false);
   }, [ops, width, height, zoom]);
-  return <Image source={uri} alt="" cachePolicy="none" contentFit="fill" style={{ width, height }} />;
+  return <Image source={uri} accessibilityLabel="" cachePolicy="none" contentFit="fill" style={{ width, height }} />;
 }

@@ -48,7 +48,7 @@ export function Eyedropper({ picture, fit, onPick }: Props): ReactElement {
         style={[styles.page, { width, height }]}
       >
         <View style={styles.inert}>
-          <Image source={picture.uri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image source={picture.uri} accessibilityLabel="" cachePolicy="none" style={StyleSheet.absoluteFill} />
           {at && (
             <View
               style={[
@@ -58,7 +58,7 @@ export function Eyedropper({ picture, fit, onPick }: Props): ReactElement {
             >
               <Image
                 source={picture.uri}
-                alt=""
+                accessibilityLabel=""
                 cachePolicy="none"
                 style={{
                   position: 'absolute',
