@@ -25,5 +25,13 @@ export function DrawingImage({ ops, width, height, zoom = 1 }: Props): ReactElem
     );
     return () => void (wanted = false);
   }, [ops, width, height, zoom]);
-  return <Image source={uri} accessibilityLabel="" cachePolicy="none" contentFit="fill" style={{ width, height }} />;
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel=""
+      cachePolicy="none"
+      contentFit="fill"
+      style={{ width, height }}
+    />
+  );
 }

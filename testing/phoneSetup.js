@@ -13,3 +13,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-pdf', () => 'PdfView');
+// Metro gives a bundled file as a number.
+jest.mock('@embedpdf/pdfium/pdfium.wasm', () => 1);

@@ -48,7 +48,12 @@ export function Eyedropper({ picture, fit, onPick }: Props): ReactElement {
         style={[styles.page, { width, height }]}
       >
         <View style={styles.inert}>
-          <Image source={picture.uri} accessibilityLabel="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            source={picture.uri}
+            accessibilityLabel=""
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
           {at && (
             <View
               style={[

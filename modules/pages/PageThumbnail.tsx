@@ -54,7 +54,9 @@ export function PageThumbnail({ document, page, width, height }: Props): ReactEl
   const size = { width: page.width * zoom, height: page.height * zoom };
   return (
     <View style={[size, { backgroundColor: PAPER_TONES[page.paperColor].paper }]}>
-      {picture?.pageId === page.id && <Image source={picture.uri} accessibilityLabel="" cachePolicy="none" style={size} />}
+      {picture?.pageId === page.id && (
+        <Image source={picture.uri} accessibilityLabel="" cachePolicy="none" style={size} />
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 
 import { ColorField, colorsSlice } from '..';
 
-test('trying colours in the picker reports only the last, which becomes a recent one', () => {
+test('trying colours in the picker reports only the last, which becomes a recent one', async () => {
   const store = configureStore({ reducer: combineSlices(colorsSlice) });
   const onChange = jest.fn();
   render(
@@ -17,12 +17,12 @@ test('trying colours in the picker reports only the last, which becomes a recent
       </SafeAreaInsetsContext>
     </Provider>,
   );
-  fireEvent.press(screen.getByLabelText('More colours'));
-  fireEvent.press(screen.getByLabelText('Pale pink'));
-  fireEvent.press(screen.getByLabelText('Hue and shade'));
+  fireEvent.press(await screen.findByLabelText('More colours'));
+  fireEvent.press(await screen.findByLabelText('Pale pink'));
+  fireEvent.press(await screen.findByLabelText('Hue and shade'));
   expect(screen.getByLabelText('Hue')).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText('Hex code'), '0af');
-  fireEvent.press(screen.getByLabelText('Done'));
+  fireEvent.press(await screen.findByLabelText('Done'));
   expect(onChange.mock.calls).toEqual([['#00AAFF']]);
   expect(store.getState().colors.recent).toEqual(['#00AAFF']);
 });
