@@ -1,4 +1,3 @@
 export { ColorField } from './ColorField';
 export { colorsSlice } from './colorsSlice';
 export { Swatch } from './Swatch';
-export { useColorName } from './useColorName';
