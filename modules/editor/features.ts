@@ -1,8 +1,10 @@
 import { comfortFeature } from '@/modules/comfort';
+import { dictationFeature } from '@/modules/dictation';
 import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
 import { linksFeature } from '@/modules/links';
 import { lassoFeature } from '@/modules/lasso';
+import { mediaFeature } from '@/modules/media';
 import type { EditorFeature } from '@/modules/notebook';
 import { pagesFeature } from '@/modules/pages';
 import { pdfFeature } from '@/modules/pdf';
@@ -25,6 +27,8 @@ export const FEATURES: readonly EditorFeature[] = [
   lassoFeature([
     // What other modules add to the selection's menu.
   ]),
+  mediaFeature,
+  dictationFeature,
   zoomWindowFeature,
   rulerFeature,
   linksFeature,

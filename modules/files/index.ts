@@ -1,2 +1,4 @@
+export { AddFilesButton } from './AddFilesButton';
 export { OpenFileButton } from './OpenFileButton';
+export { reportAddFailure } from './reportAddFailure';
 export { fileNameFor, shareNotebookFile } from './shareNotebookFile';

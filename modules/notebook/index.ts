@@ -11,6 +11,7 @@ export {
   type OpenNotebook,
 } from './openNotebooks';
 export { PaperSample } from './PaperSample';
+export { placeInView } from './placeInView';
 export { SaveWarning } from './SaveWarning';
 export { selectChosenTool, selectPreviousTool, toolChosen, toolSlice, toolsReset } from './toolSlice';
 export { travel } from './travel';
