@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -11,7 +12,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { AccessDenied } from '@/modules/media';
 import { useEditor } from '@/modules/notebook';
-import { placeText } from '@/modules/text';
+import { placeText, selectDefaultLook } from '@/modules/text';
 
 import { useDictation } from './useDictation';
 
@@ -19,6 +20,7 @@ export function DictationSheet({ onClose }: Closable): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const editor = useEditor();
+  const look = useSelector(selectDefaultLook);
   const { transcript, status, stop, resume } = useDictation();
   const [busy, setBusy] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -27,7 +29,7 @@ export function DictationSheet({ onClose }: Closable): ReactElement {
   const insert = (): void => {
     stop();
     setBusy(true);
-    placeText(editor, transcript, 'dictated').then(onClose, (error: unknown) => {
+    placeText(editor, transcript, 'dictated', look).then(onClose, (error: unknown) => {
       setBusy(false);
       notify({ isError: true, message: t('dictation.insertFailed', { cause: messageOf(error) }) });
     });

@@ -2,6 +2,7 @@ import { comfortFeature } from '@/modules/comfort';
 import { dictationFeature } from '@/modules/dictation';
 import { eraserFeature } from '@/modules/eraser';
 import { exportFeature } from '@/modules/export';
+import { editImageAction, imagesFeature } from '@/modules/images';
 import { linksFeature } from '@/modules/links';
 import { lassoFeature } from '@/modules/lasso';
 import { mediaFeature } from '@/modules/media';
@@ -12,6 +13,7 @@ import { pensFeature } from '@/modules/pens';
 import { searchFeature } from '@/modules/search';
 import { rulerFeature } from '@/modules/ruler';
 import { shapesFeature } from '@/modules/shapes';
+import { saveStickerAction, stickersFeature } from '@/modules/stickers';
 import { textFeature } from '@/modules/text';
 import { zoomWindowFeature } from '@/modules/zoomWindow';
 
@@ -26,7 +28,11 @@ export const FEATURES: readonly EditorFeature[] = [
   shapesFeature,
   lassoFeature([
     // What other modules add to the selection's menu.
+    editImageAction,
+    saveStickerAction,
   ]),
+  imagesFeature,
+  stickersFeature,
   mediaFeature,
   dictationFeature,
   zoomWindowFeature,

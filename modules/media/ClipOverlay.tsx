@@ -46,6 +46,13 @@ export function ClipOverlay(): ReactElement {
   useEffect(() => recoverTakes(editor), [editor]);
   useEffect(() => closePlayer, []);
   useSignal(stage.loadedPages, () => setClips(clipsNearView(editor)));
+  useSignal(stage.input.tapped, (tap) => {
+    const under = document.content(tap.page.id)?.touchedBy({ from: tap.point, to: tap.point, radius: 0 });
+    const clip = under?.findLast(isClip);
+    if (!clip || tap.answered) return;
+    tap.answered = true;
+    play(clip);
+  });
   useSignal(document.changes, ({ objects }) => {
     if (objects.map(subjectOf).some(isClip)) setClips(clipsNearView(editor));
     if (!open) return;
