@@ -15,3 +15,4 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-pdf', () => 'PdfView');
 // Metro gives a bundled file as a number.
 jest.mock('@embedpdf/pdfium/pdfium.wasm', () => 1);
+require('./mediaMocks');
