@@ -7,13 +7,13 @@ import {
   closeSheet,
   control,
   createNotebook,
-  download,
   expect,
   PHONE,
   press,
   reopen,
   test,
 } from './support/app';
+import { exportFile } from './support/files';
 import { expectInk, expectNoInk } from './support/pixels';
 import { draw, line, onPage, touch } from './support/pointers';
 
@@ -29,8 +29,7 @@ const frame = (x, y, w, h) => ({ x: near(x), y: near(y), w: near(w), h: near(h) 
 
 /** The first page's objects as the notebook file has them, from the bottom up. */
 async function savedObjects(page) {
-  await press(page, 'Export');
-  const { path } = await download(page, 'Export notebook file');
+  const { path } = await exportFile(page);
   await page.keyboard.press('Escape');
   await expect(page.locator('[aria-modal]')).toHaveCount(0);
   const [entry] = (await JSZip.loadAsync(await readFile(path))).file(/^objects\//);
