@@ -63,9 +63,9 @@ function printConfusion(title: string, strokes: readonly Stroke[]): void {
 }
 
 function scoreRow(name: string, strokes: readonly Stroke[]): string[] {
-  const start = performance.now();
+  const start = process.cpuUsage();
   const results = strokes.map(({ label, points }) => ({ label, answer: classify(points) }));
-  const milliseconds = (performance.now() - start) / strokes.length;
+  const milliseconds = process.cpuUsage(start).user / 1000 / strokes.length;
   const shapes = results.filter(({ label }) => SHAPES.includes(label));
   const others = results.filter(({ label }) => NOT_SHAPES.includes(label));
   const right = shapes.filter(
@@ -83,7 +83,7 @@ runOnPath(USAGE, async (folder) => {
   const timed = await readAll(join(folder, 'shapes/timed.jsonl'), strokeSchema);
   printConfusion('timed.jsonl', timed);
   printTable('Copies of timed.jsonl', [
-    ['Copy', 'Shapes right', 'Others made closed or an arrow', 'Mean ms a stroke'],
+    ['Copy', 'Shapes right', 'Others made closed or an arrow', 'CPU ms a stroke'],
     ...Object.entries(COPIES).map(([name, copy]) =>
       scoreRow(
         name,

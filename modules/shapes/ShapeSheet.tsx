@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { ChoiceTiles } from '@/components/ChoiceTiles';
@@ -7,10 +8,12 @@ import { Icon } from '@/components/Icon';
 import { Sheet, type Closable } from '@/components/Sheet';
 import { SliderField } from '@/components/SliderField';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Typography } from '@/components/Typography';
 import { INK_COLORS } from '@/constants/ink';
 import { PEN_WIDTH_RANGE } from '@/constants/limits';
 import { FILL_COLORS, FILL_OPACITY_RANGE } from '@/constants/shapes';
 import { SHAPE_KINDS, type ShapeKind } from '@/engine/shapes/dragOut';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { ColorField } from '@/modules/colors';
 
 import { DashField } from './DashField';
@@ -58,6 +61,7 @@ function FillFields(): ReactElement {
 export function ShapeSheet({ onClose }: Closable): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isTablet = useIsTablet();
   const { settings, change, chooseKind } = useShapeStyling();
   return (
     <Sheet title={t('shapes.shape')} pinned={<ShapeSample settings={settings} />} onClose={onClose}>
@@ -66,7 +70,9 @@ export function ShapeSheet({ onClose }: Closable): ReactElement {
         choices={SHAPE_KINDS.map((value) => ({ value, label: t(`shapes.kinds.${value}`) }))}
         value={settings.kind}
         renderPicture={(kind) => (
-          <Icon glyph={KIND_GLYPHS[kind]} tone={kind === settings.kind ? 'accentText' : 'muted'} />
+          <View style={isTablet && styles.wideTile}>
+            <Icon glyph={KIND_GLYPHS[kind]} tone={kind === settings.kind ? 'accentText' : 'muted'} />
+          </View>
         )}
         onChange={chooseKind}
       />
@@ -94,6 +100,12 @@ export function ShapeSheet({ onClose }: Closable): ReactElement {
         onChange={(snaps) => dispatch(shapesChanged({ snaps }))}
       />
       <HoldSwitch />
+      <Typography variant="detail" tone="muted">
+        {t('shapes.constrainHint')}
+      </Typography>
     </Sheet>
   );
 }
+
+// Five to a row in a full-width sheet.
+const styles = StyleSheet.create({ wideTile: { width: 86, alignItems: 'center' } });

@@ -25,7 +25,8 @@ interface Candidate {
   match(misfit: number): Match;
 }
 
-const MOST_CORNERS = 12;
+/** Only stars have the last two. */
+const CORNER_COUNTS = [3, 4, 5, 6, 7, 8, 10, 12];
 const MOST_PLAIN_CORNERS = 8;
 /** No hand fits better than this, so smaller misfits tell candidates apart no further. */
 const WOBBLE = 0.012;
@@ -121,8 +122,8 @@ function polygonCandidate(found: Trace, sharpTurn: number, loop: Loop): Candidat
 
 function polygonCandidates(loop: Loop): (Candidate | undefined)[] {
   const turns = turnsAround(loop.ring.slice(0, -1), 2);
-  return bestCuts(loop.ring, MOST_CORNERS)
-    .slice(2)
+  return bestCuts(loop.ring, Math.max(...CORNER_COUNTS))
+    .filter((_, at) => CORNER_COUNTS.includes(at + 1))
     .map((cuts) => {
       const sharpTurn = sum(cuts.slice(0, -1).map((cut) => Math.abs(turns[cut])));
       return polygonCandidate(cornersAt(loop.ring, cuts, true), sharpTurn, loop);

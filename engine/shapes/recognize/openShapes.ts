@@ -1,5 +1,5 @@
 import { distance, distanceToSegment, midpoint } from '../../geometry/point';
-import { resample, stepsOf, traceLength, type Trace } from '../../geometry/trace';
+import { nearestOnTrace, resample, stepsOf, traceLength, type Trace } from '../../geometry/trace';
 import { dot, minus, perpendicular, plus, sum, times, unit } from '../../geometry/vector';
 import { traceOf } from '../contour';
 import { figureOf, type Figure } from '../figure';
@@ -98,7 +98,7 @@ function curveCandidate(points: Trace, span: number): Candidate | undefined {
       knots.map((at) => points[at]),
     );
     const trace = traceOf(figure);
-    const gaps = points.map((point) => misfitOf([point], trace).worst);
+    const gaps = points.map((point) => distance(point, nearestOnTrace(trace, point)));
     const worst = indexOfMost(gaps, (gap) => gap);
     if (gaps[worst] <= 0.025 * span || knots.length === MOST_KNOTS)
       return { label: 'curve', figure, handicap: 1.4, tolerance: 0.016 };
