@@ -17,7 +17,7 @@ import type { Display } from './display/display';
 import { pauseBackgroundPainting } from './paint/scheduler';
 import { StagedPage } from './StagedPage';
 
-const SETTLE_MS = 120;
+const SETTLE_MS = 150;
 /** Pages this near, in view heights, are brought into memory before they are needed. */
 const LOOK_AHEAD = 0.5;
 

@@ -14,7 +14,7 @@ import { PageSource } from './tiles/PageSource';
 import { PageTiles } from './tiles/PageTiles';
 import { TILE_PIXELS } from './tiles/TilePlane';
 
-/** Tiles take about 16 bytes for each pixel that they cover. Past this, the ring around the view narrows to nothing. */
+/** Tiles take about 16 bytes for each pixel that they cover. Past this, the ring around the view narrows. */
 const TILE_BYTE_CAP = 128 * 1024 * 1024;
 
 /** A page near the view: its objects in memory, its tiles, and what tools draw over it. */
@@ -61,7 +61,7 @@ export class StagedPage {
     const { view, scale } = this.frame();
     const bytes = (width * density + 2 * TILE_PIXELS) * (height * density + 2 * TILE_PIXELS) * 16;
     this.box.place({ ...camera.originOf(this.slot), zoom: camera.zoom });
-    this.tiles?.cover(view, scale, bytes < TILE_BYTE_CAP ? TILE_PIXELS / 2 : 0, sharpen);
+    this.tiles?.cover(view, scale, bytes < TILE_BYTE_CAP ? TILE_PIXELS : TILE_PIXELS / 4, sharpen);
   }
 
   reframeSketches(): void {

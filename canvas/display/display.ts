@@ -17,7 +17,7 @@ export interface PlaneStyle {
 
 /** Shows a raster's pixels. It keeps its own copy of them. */
 export interface Bitmap {
-  /** Takes over the pixels in `area`. */
+  /** Takes over the raster's pixels, which have changed only within `area`. */
   refresh(area: Rect): void;
   remove(): void;
 }

@@ -1,81 +1,93 @@
-import { AlphaType, ColorType } from '@shopify/react-native-skia';
+import type { Matrix } from '@/engine/geometry/matrix';
+import type { Pose } from '@/engine/view/Camera';
 
-import { heightOf, widthOf } from '@/engine/geometry/rect';
-
-import type { Raster } from '../paint/Raster';
 import {
   LAYERS,
-  type Bitmap,
   type Display,
   type Layer,
   type PageBox,
+  type PageLook,
   type Plane,
   type PlaneStyle,
 } from './display';
+import { liveBitmap, restingBitmap } from './domBitmaps';
 
 const PLACED = 'position:absolute;left:0;top:0;transform-origin:0 0;';
 
-function addChild<Tag extends 'div' | 'canvas'>(
-  parent: HTMLElement,
-  tag: Tag,
-  css: string,
-): HTMLElementTagNameMap[Tag] {
-  const element = document.createElement(tag);
+const LIVE_LAYERS: readonly Layer[] = ['highlight', 'top'];
+
+function addChild(parent: HTMLElement, css: string): HTMLElement {
+  const element = document.createElement('div');
   element.style.cssText = css;
   return parent.appendChild(element);
 }
 
-function domBitmap(plane: HTMLElement, raster: Raster): Bitmap {
-  const { pixels } = raster;
-  const element = addChild(plane, 'canvas', `position:absolute;left:${pixels.minX}px;top:${pixels.minY}px`);
-  element.width = widthOf(pixels);
-  element.height = heightOf(pixels);
-  const context = element.getContext('2d');
-  return {
-    refresh(area) {
-      const { minX, minY } = raster.local(area);
-      const size = { width: widthOf(area), height: heightOf(area) };
-      const format = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-      const bytes = raster.canvas.readPixels(minX, minY, format) as Uint8Array<ArrayBuffer>;
-      context?.putImageData(new ImageData(new Uint8ClampedArray(bytes.buffer), size.width), minX, minY);
-    },
-    remove() {
-      element.remove();
-      // Frees the pixels now rather than at the next garbage collection.
-      element.width = 0;
-    },
-  };
+/**
+ * Each plane carries the zoom in its own transform, so that at rest this is exactly one pixel to one. Under a scaled
+ * parent, rounding would leave it a hair off, and the compositor would resample every pixel in every frame.
+ */
+class DomPage implements PageBox {
+  private readonly element: HTMLElement;
+  private readonly planes = new Map<HTMLElement, Matrix>();
+  private size = { width: 0, height: 0 };
+  private zoom = 1;
+
+  constructor(
+    root: HTMLElement,
+    private readonly idPrefix: string,
+  ) {
+    this.element = addChild(root, `${PLACED}will-change:transform`);
+  }
+
+  describe({ number, width, height, color }: PageLook): void {
+    Object.assign(this.element.dataset, { testid: `${this.idPrefix}${number}`, points: width });
+    this.element.style.background = color;
+    this.size = { width, height };
+    this.applyZoom();
+  }
+
+  place({ x, y, zoom }: Pose): void {
+    this.element.style.transform = `translate(${x}px,${y}px)`;
+    if (zoom === this.zoom) return;
+    this.zoom = zoom;
+    this.applyZoom();
+  }
+
+  addPlane(layer: Layer, { opacity = 1, blend = 'normal' }: PlaneStyle = {}): Plane {
+    const look = `z-index:${LAYERS.indexOf(layer)};opacity:${opacity};mix-blend-mode:${blend}`;
+    const plane = addChild(this.element, `${PLACED}pointer-events:none;${look}`);
+    if (layer === 'floating') this.element.style.zIndex = '1';
+    return {
+      place: (matrix) => {
+        this.planes.set(plane, matrix);
+        this.transform(plane, matrix);
+      },
+      setVisible: (visible) => void (plane.style.display = visible ? '' : 'none'),
+      addBitmap: (raster) => (LIVE_LAYERS.includes(layer) ? liveBitmap : restingBitmap)(plane, raster),
+      remove: () => {
+        this.planes.delete(plane);
+        plane.remove();
+        if (layer === 'floating') this.element.style.zIndex = '';
+      },
+    };
+  }
+
+  remove(): void {
+    this.element.remove();
+  }
+
+  private applyZoom(): void {
+    this.element.style.width = `${this.size.width * this.zoom}px`;
+    this.element.style.height = `${this.size.height * this.zoom}px`;
+    for (const [plane, matrix] of this.planes) this.transform(plane, matrix);
+  }
+
+  private transform(plane: HTMLElement, matrix: Matrix): void {
+    plane.style.transform = `matrix(${matrix.map((value) => (value * this.zoom).toFixed(10)).join()})`;
+  }
 }
 
-function domPlane(page: HTMLElement, layer: Layer, { opacity = 1, blend = 'normal' }: PlaneStyle): Plane {
-  const look = `z-index:${LAYERS.indexOf(layer)};opacity:${opacity};mix-blend-mode:${blend}`;
-  const element = addChild(page, 'div', `${PLACED}pointer-events:none;${look}`);
-  if (layer === 'floating') page.style.zIndex = '1';
-  return {
-    place: (matrix) => void (element.style.transform = `matrix(${matrix.join()})`),
-    setVisible: (visible) => void (element.style.display = visible ? '' : 'none'),
-    addBitmap: (raster) => domBitmap(element, raster),
-    remove() {
-      element.remove();
-      if (layer === 'floating') page.style.zIndex = '';
-    },
-  };
-}
-
-function domPage(root: HTMLElement, idPrefix: string): PageBox {
-  const element = addChild(root, 'div', `${PLACED}will-change:transform`);
-  return {
-    describe({ number, width, height, color }) {
-      element.dataset.testid = `${idPrefix}${number}`;
-      Object.assign(element.style, { width: `${width}px`, height: `${height}px`, background: color });
-    },
-    place: ({ x, y, zoom }) => void (element.style.transform = `matrix(${zoom},0,0,${zoom},${x},${y})`),
-    addPlane: (layer, style = {}) => domPlane(element, layer, style),
-    remove: () => element.remove(),
-  };
-}
-
-/** Plain 2D canvases under CSS transforms: no WebGL, which is drawn in software where there is no GPU. */
+/** Plain canvases under CSS transforms: no WebGL, which is drawn in software where there is no GPU. */
 export const domDisplay = (root: HTMLElement, pageIdPrefix: string): Display => ({
-  addPage: () => domPage(root, pageIdPrefix),
+  addPage: () => new DomPage(root, pageIdPrefix),
 });

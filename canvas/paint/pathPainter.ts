@@ -4,7 +4,8 @@ import { LRUCache } from 'lru-cache';
 import type { FillOp, LineOp } from '@/engine/drawing/ops';
 
 import type { OpPainter } from './painter';
-import { BLEND_MODES, toSkPath } from './skiaValues';
+import { BLEND_MODES } from './skiaValues';
+import { toSkPath } from './toSkPath';
 
 // A page uses few styles, and setting one up costs more calls into Skia than drawing with it.
 const paints = new LRUCache<string, SkPaint>({ max: 128, dispose: (paint) => paint.dispose() });

@@ -37,9 +37,11 @@ export class PageSource {
     const objects = this.content
       .within(rect)
       .filter((object) => holds(layer, object) && !this.hidden.has(object.id));
-    if (layer === 'ink') return objects.length ? objectDrawings(objects, page) : undefined;
+    const backdrop = layer === 'ink' ? [] : [...backdropDrawings(page, notebook, rect)];
+    // The display itself shows the sheet's colour, so bare paper needs no pixels.
+    if (backdrop.length <= 1 && !objects.length) return undefined;
     return (function* () {
-      yield* backdropDrawings(page, notebook, rect);
+      yield* backdrop;
       yield* objectDrawings(objects, page);
     })();
   }

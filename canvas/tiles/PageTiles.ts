@@ -30,7 +30,7 @@ export class PageTiles {
   private coming?: Level;
   private waiters: (() => void)[] = [];
   private previewShown = true;
-  private zooming = false;
+  private view?: Rect;
 
   constructor(
     private readonly box: PageBox,
@@ -51,8 +51,8 @@ export class PageTiles {
       for (const { plane } of Object.values(this.coming)) plane.setVisible(false);
     }
     const level = this.coming ?? this.shown;
-    this.zooming = level?.base.scale !== scale;
-    if (level && !this.zooming) for (const plane of Object.values(level)) plane.cover(view, ring);
+    this.view = view;
+    if (level?.base.scale === scale) for (const plane of Object.values(level)) plane.cover(view, ring);
     this.motion.cover(view);
     this.review();
   }
@@ -142,10 +142,10 @@ export class PageTiles {
       [this.shown, this.coming] = [this.coming, undefined];
       for (const { plane } of Object.values(this.shown)) plane.setVisible(true);
     }
-    const current = isCurrent(this.shown);
+    const { shown, view } = this;
     // Hidden whenever it is covered, since stretching it would otherwise cost something in every frame.
-    const previewShown = !current || this.zooming || this.coming !== undefined;
+    const previewShown = !shown || !view || shown.ink.hasGapsIn(view) || shown.base.hasGapsIn(view);
     if (previewShown !== this.previewShown) this.preview.plane.setVisible((this.previewShown = previewShown));
-    if (current) for (const waiter of this.waiters.splice(0)) waiter();
+    if (isCurrent(shown)) for (const waiter of this.waiters.splice(0)) waiter();
   }
 }

@@ -18,6 +18,8 @@ export interface TileOwner {
 
 /** Cached pixels of one plane, repainted in the background only where they changed. */
 export class Tile {
+  /** True until it has been painted once. */
+  isBlank = true;
   private raster?: Raster;
   private bitmap?: Bitmap;
   private dirty?: Rect;
@@ -87,6 +89,7 @@ export class Tile {
       }
     } finally {
       this.cancel = undefined;
+      this.isBlank = false;
       this.owner.onPainted();
     }
   }

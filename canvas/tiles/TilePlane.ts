@@ -44,6 +44,14 @@ export class TilePlane implements TileOwner {
     return true;
   }
 
+  /** Whether some of `view` has no painted tile. */
+  hasGapsIn(view: Rect): boolean {
+    for (const [key] of cellsIn(pixelsCovering(view, this.scale, 0), this.limits, TILE_PIXELS)) {
+      if (this.tiles.get(key)?.isBlank !== false) return true;
+    }
+    return false;
+  }
+
   /** `ring` is in pixels. Tiles stay a little beyond it, so that a small pan back and forth repaints nothing. */
   cover(view: Rect, ring = 0): void {
     this.view = pixelsCovering(view, this.scale, 0);

@@ -9,7 +9,7 @@ export async function cdp(page) {
 export async function onPage(page, number = 1) {
   const { left, top, zoom } = await page.getByTestId(`page-${number}`).evaluate((element) => {
     const box = element.getBoundingClientRect();
-    return { left: box.left, top: box.top, zoom: box.width / parseFloat(element.style.width) };
+    return { left: box.left, top: box.top, zoom: box.width / Number(element.dataset.points) };
   });
   return ([x, y]) => ({ x: left + x * zoom, y: top + y * zoom });
 }
