@@ -6,6 +6,7 @@ import { boundsOfPoints, cornersOf } from '@/engine/geometry/rect';
 import { frameBounds } from '@/engine/objects/frame';
 import { gripsOf } from '@/engine/selection/grips';
 import type { Selected } from '@/engine/selection/Selection';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useEditor } from '@/modules/notebook';
 
 import { ArrangeSheet } from './ArrangeSheet';
@@ -14,6 +15,9 @@ import { SelectionShortcuts } from './LassoShortcuts';
 import type { SelectionAction } from './selectionAction';
 import { SelectionFrame } from './SelectionFrame';
 import { usePagePlace } from './usePagePlace';
+
+/** With the button for more, these fill a 360 px screen. The others go to the sheet. */
+const PHONE_BAR_ACTIONS = 6;
 
 interface Props {
   readonly selected: Selected;
@@ -28,6 +32,8 @@ export function SelectionView({ selected, actions, isHidden }: Props): ReactElem
   const [open, setOpen] = useState<SelectionAction | 'more'>();
   const close = (): void => setOpen(undefined);
   const offered = actions.filter((action) => action.appliesTo(objects));
+  const room = useIsTablet() ? undefined : PHONE_BAR_ACTIONS;
+  const inBar = offered.filter(({ prominent }) => prominent).slice(0, room);
   const perform = (action: SelectionAction): void => {
     setOpen(action.Sheet && action);
     action.run?.(editor, objects);
@@ -41,17 +47,12 @@ export function SelectionView({ selected, actions, isHidden }: Props): ReactElem
           .join()}
       />
       {!isHidden && (
-        <OnPage
-          selected={selected}
-          actions={offered.filter(({ prominent }) => prominent)}
-          onAction={perform}
-          onMore={() => setOpen('more')}
-        />
+        <OnPage selected={selected} actions={inBar} onAction={perform} onMore={() => setOpen('more')} />
       )}
       {open === 'more' ? (
         <ArrangeSheet
           selected={selected}
-          actions={offered.filter(({ prominent }) => !prominent)}
+          actions={offered.filter((action) => !inBar.includes(action))}
           onAction={perform}
           onClose={close}
         />

@@ -29,7 +29,7 @@ const command = (
   run: (editor) => work(selectionIn(editor)),
 });
 
-/** The lasso's own buttons in the bar beside a selection. */
+/** The lasso's own buttons in the bar beside a selection. The last are the first to give way on a phone. */
 export const OWN_ACTIONS: readonly SelectionAction[] = [
   {
     id: 'restyle',
@@ -39,10 +39,10 @@ export const OWN_ACTIONS: readonly SelectionAction[] = [
     prominent: true,
     Sheet: RestyleSheet,
   },
-  command('cut', 'scissors', anyFree, cutSelection),
-  command('copy', 'copy', always, copySelection),
   command('duplicate', GLYPHS.duplicate, always, duplicateSelection),
   command('lock', 'lock', anyFree, (selection) => lockSelection(selection, true)),
   command('unlock', 'unlock', anyLocked, (selection) => lockSelection(selection, false)),
   command('delete', 'trash-2', anyFree, deleteSelection),
+  command('copy', 'copy', always, copySelection),
+  command('cut', 'scissors', anyFree, cutSelection),
 ];
