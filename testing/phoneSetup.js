@@ -4,6 +4,8 @@ require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
 
 jest.mock('expo-sqlite', () => require('./sqlite'));
+// Seeing Node's Buffer, this library would take Expo's UTF-8-only decoder for a native one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => require('node:util'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock(
   'react-native-safe-area-context',

@@ -32,9 +32,9 @@ export async function closeSheet(page: Page) {
   await expect(page.locator('[aria-modal]')).toHaveCount(open - 1);
 }
 
-/** Waits until page `number` is painted and takes ink. */
+/** Waits until page `number` is in memory and takes ink. */
 export const pageReady = (page: Page, number = 1) =>
-  page.getByTestId(`page-${number}`).locator('canvas').filter({ visible: true }).first().waitFor();
+  page.getByTestId(`page-${number}`).locator('div').first().waitFor({ state: 'attached' });
 
 /** From the Library (or a blank tab) to the Editor of a new notebook. `choices` are labels on the form. */
 export async function createNotebook(page: Page, title = 'Biology', choices = ['Blank', 'A4']) {

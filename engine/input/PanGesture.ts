@@ -7,11 +7,15 @@ import type { Contact } from './pointer';
 /** How far a pointer may slip in a tap, and how far two may close or part. */
 const TAP_SLOP = 10;
 const TAP_MS = 350;
+/** How much the distance between two fingers must change, as a share, before they zoom. */
+const PINCH_SLOP = 0.12;
 
 /** One or more pointers that pan and pinch, from the first going down until the last lifts. */
 export class PanGesture {
   /** How far the drag has gone on past the end of the last page. */
   pull = 0;
+  isPinch = false;
+  private restingSpan = 0;
   /** The view has followed each as far as `at`. */
   private readonly pointers = new Map<number, { start: Point; at: Point; latest: Point }>();
   private readonly startPose: Pose;
@@ -54,7 +58,13 @@ export class PanGesture {
     const after = this.span();
     const dx = after.center.x - before.center.x;
     const dy = after.center.y - before.center.y;
-    if (before.size && after.size) this.camera.zoomBy(after.size / before.size, before.center);
+    // Fingers that pan together never keep their distance exactly, and each new zoom costs a repaint.
+    this.restingSpan = after.size && (this.restingSpan || before.size);
+    this.isPinch ||= Math.abs(Math.log(after.size / this.restingSpan)) > PINCH_SLOP;
+    if (this.isPinch && this.restingSpan) {
+      this.camera.zoomBy(after.size / this.restingSpan, before.center);
+      this.restingSpan = after.size;
+    }
 
     const pulling = this.camera.isAtEnd && (this.pull > 0 || dy < 0);
     this.pull = pulling && !this.isPinch ? Math.max(0, this.pull - dy) : 0;
@@ -83,10 +93,6 @@ export class PanGesture {
     const isTap = !this.moved && !this.frozen && !this.cancelled && time - this.first.sample.time <= TAP_MS;
     // One finger that only caught the gliding pages is not aimed at what is on them.
     return isTap && !(this.stoppedGlide && this.mostPointers === 1) ? this.mostPointers : 0;
-  }
-
-  get isPinch(): boolean {
-    return Math.abs(Math.log(this.camera.zoom / this.startPose.zoom)) > 0.15;
   }
 
   /** Puts the view back, for a pan that turned out to be a palm. */
