@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { pickFiles } from '@/services/files/pickFiles';
 import type { IncomingFile } from '@/services/files/types';
-import { faultOf } from '@/services/pdf/askHost';
+import { askHost, faultOf } from '@/services/pdf/askHost';
 
 import { importPdf, PDF_MIME } from './importPdf';
 import { PasswordSheet } from './PasswordSheet';
@@ -27,6 +27,8 @@ export function ImportPdfButton(): ReactElement {
     navigation.navigate('Editor', { notebookId });
   };
   const pick = async (): Promise<void> => {
+    // The host starts while the user chooses. If it cannot, the import says so.
+    askHost('start').catch(() => {});
     const [file] = await pickFiles({ type: PDF_MIME });
     if (!file) return;
     await open(file).catch((error: unknown) =>

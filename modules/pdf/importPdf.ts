@@ -8,7 +8,7 @@ import { i18n } from '@/services/i18n';
 import { askHost } from '@/services/pdf/askHost';
 import { rememberPassword } from '@/services/pdf/storedPdfs';
 import { storeAsset } from '@/services/storage/assets';
-import { storeNotebook } from '@/services/storage/storeNotebook';
+import { storeBareNotebook } from '@/services/storage/barePages';
 
 export const PDF_MIME = 'application/pdf';
 
@@ -50,6 +50,6 @@ export async function importPdf(
     },
     pdfPageSetups(sizes, pageCount),
   );
-  await storeNotebook(contents);
+  await storeBareNotebook(contents);
   return contents.notebook.id;
 }

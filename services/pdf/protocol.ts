@@ -89,6 +89,8 @@ export interface PageMarks {
 }
 
 export interface PdfCalls {
+  /** Does nothing but have the host start, as any call would. */
+  start(): Promise<void>;
   pageCount(file: PdfFile): Promise<number>;
   pageSizes(file: PdfFile, firstPageNo: number, count: number): Promise<Size[]>;
   /** `page` and `area` are in whole pixels. */

@@ -45,6 +45,7 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings): PdfCalls {
   }
 
   return {
+    start: async () => {},
     pageCount: async (file) => (await open(file)).pageCount,
     pageSizes: async (file, first, count) => pageSizes(await open(file), first, count, file.password),
     async render(file, page, area) {
