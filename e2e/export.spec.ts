@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import JSZip from 'jszip';
 
 import { aPdf, boxOfPixels, hasPdfTools, popplerPage, popplerText, run, sharedFiles } from '../testing/pdfs';
@@ -109,6 +109,37 @@ test('a range is checked and exported, a long export can be cancelled, and Setti
   await expect(control(page, 'switch', /^Include the paper/)).not.toBeChecked();
   const plain = await download(page, 'Export PDF');
   if (hasPdfTools) expect(boxOfPixels(popplerPage(plain.path, 1), (red) => red < 255)[0]).toBe(Infinity);
+});
+
+test('links that were placed on a page lead on in the export, unless they are unsafe or lead nowhere', async ({
+  page,
+}) => {
+  const targets = [
+    { targetPageId: 'p1' },
+    { url: 'https://example.com/notes' },
+    { url: 'file:///notes.txt' },
+    { targetPageId: 'gone' },
+  ];
+  const links = targets.map((payload, at) => ({
+    kind: 'link',
+    x: 50,
+    y: 50 + at * 60,
+    w: 120,
+    h: 30,
+    payload,
+  }));
+  await openFile(page, await notebookFile([links, []]));
+  const [first, second] = (await PDFDocument.load(readFileSync((await exportPdf(page)).path))).getPages();
+  const annotations = first.node.Annots();
+  const entry = (dict, key) => dict.lookup(PDFName.of(key));
+  expect(annotations.size()).toBe(2);
+  expect(entry(annotations.lookup(0), 'Dest').get(0)).toBe(second.ref);
+  expect(entry(annotations.lookup(0), 'Rect').asRectangle()).toMatchObject({
+    x: 50,
+    y: expect.closeTo(761.89),
+    width: 120,
+  });
+  expect(entry(entry(annotations.lookup(1), 'A'), 'URI').decodeText()).toBe('https://example.com/notes');
 });
 
 test.describe('the export is what the screen shows', () => {

@@ -1,8 +1,8 @@
 import { degrees, PDFString } from '@cantoo/pdf-lib';
 
-import { aPdf } from '../testing/pdfs';
-import { closeSheet, control, expect, pageReady, press, reopen, test } from './support/app';
-import { importPdf, pickPdf } from './support/pdf';
+import { aPdf, boxOfPixels, hasPdfTools, popplerPage, run, sharedFiles } from '../testing/pdfs';
+import { closeSheet, control, expect, pageReady, pickFiles, press, reopen, test } from './support/app';
+import { exportPdf, importPdf, pickPdf } from './support/pdf';
 import { expectInk, expectNoInk } from './support/pixels';
 import { draw, line } from './support/pointers';
 
@@ -53,6 +53,10 @@ test('a PDF shows under the ink, and its links, outline and page numbers lead th
   await expect(page.getByTestId('page-40')).toBeInViewport();
   await press(page, 'Return to page 1');
   await expect(page.getByText('1 of 40')).toBeVisible();
+
+  await press(page, 'Lasso');
+  await draw(page, [[100, 220]]);
+  await press(page, 'Return to page 1');
 
   await press(page, 'More');
   await press(page, 'Outline');
@@ -111,3 +115,29 @@ test('a file that cannot be opened says why and leaves no notebook; a protected 
   await unlock('sesame');
   await expectInk(page, TITLE_LINE);
 });
+
+for (const { name, path, pages, password = '(none)', UserUnit = '1' } of hasPdfTools
+  ? sharedFiles('pdf')
+  : []) {
+  test(`${name} is imported, written on and exported`, async ({ page }) => {
+    test.slow(Number(pages) > 1000);
+    const given = password.startsWith('(') ? '' : password;
+    await page.goto('/');
+    await pickFiles(page, 'Import PDF', path);
+    if (given) await page.getByLabel('Password', { exact: true }).fill(given);
+    if (given) await press(page, 'Unlock');
+    await pageReady(page);
+    await expect(page.getByText(`1 of ${pages}`, { exact: true })).toBeVisible();
+    await draw(page, line([20, 7], [60, 7]));
+    page.setDefaultTimeout(120_000);
+    const exported = (await exportPdf(page)).path;
+    run('qpdf', `--password=${given}`, '--check', exported);
+
+    // Poppler ignores UserUnit.
+    const options = { dpi: 72 * parseFloat(UserUnit), password: given };
+    const [before, after] = [path, exported].map((file) => popplerPage(file, 1, options));
+    const changed = { ...after, data: after.data.map((value, at) => Math.abs(value - before.data[at])) };
+    const box = boxOfPixels(changed, (...channels) => Math.max(...channels) > 20);
+    [20, 6, 60, 8].forEach((side, at) => expect(Math.abs(box[at] - side)).toBeLessThanOrEqual(2));
+  });
+}

@@ -1,4 +1,5 @@
 import type { NotebookDocument } from '@/engine/document/NotebookDocument';
+import { linkAreasOf } from '@/engine/links/linkAreas';
 import { newId, type Id } from '@/engine/model/ids';
 import type { Page } from '@/engine/model/page';
 import { drawingOf } from '@/engine/objects/operations';
@@ -8,6 +9,7 @@ import { CHUNK_BYTES, type Chunks } from '@/services/files/types';
 import { askHost } from '@/services/pdf/askHost';
 import type { ExportPlan, PdfFile } from '@/services/pdf/protocol';
 import { storedPdf } from '@/services/pdf/storedPdfs';
+import { pagesWithObjects } from '@/services/storage/barePages';
 
 import { OpConverter } from './OpConverter';
 
@@ -36,11 +38,16 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
   const source = notebook.sourcePdfAssetId ? await storedPdf(notebook.sourcePdfAssetId) : undefined;
   if (source) await measurePages(document, source);
   const pages = job.pageIds.flatMap((id) => document.page(id) ?? []);
+  // A page with unsaved edits is in memory. Those are listed first, in case it is saved and let go meanwhile.
+  const inMemory = job.pageIds.filter((id) => document.content(id));
+  const worthReading = new Set([...inMemory, ...(await pagesWithObjects(notebook.id))]);
   const exportId = newId();
   const converter = new OpConverter(exportId);
 
   const markPage = async (page: Page, index: number): Promise<void> => {
-    const objects = await document.withPages([page.id], ([content]) => content.all());
+    const objects = worthReading.has(page.id)
+      ? await document.withPages([page.id], ([content]) => content.all())
+      : [];
     const paper = job.includePaper ? page : { ...page, paper: 'blank' as const };
     // A PDF page is its own backdrop.
     const backdrop = source && page.pdfPageNo ? [] : backdropOf(paper, notebook);
@@ -48,7 +55,11 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
       ...backdrop,
       ...objects.flatMap((object) => drawingOf(object, page)),
     ]);
-    if (ops.length) await askHost('markPage', exportId, index, { ops, links: [] });
+    const links = linkAreasOf(page, objects, pages).map((link) => ({
+      rect: link.rect,
+      target: 'url' in link ? link.url : pages.findIndex(({ id }) => id === link.pageId),
+    }));
+    if (ops.length || links.length) await askHost('markPage', exportId, index, { ops, links });
   };
   try {
     await askHost('beginExport', exportId, planOf(notebook.title, pages, source));
