@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceTiles } from '@/components/ChoiceTiles';
 import { Labeled } from '@/components/Labeled';
-import { TEMPLATE_KINDS, type PaperColor } from '@/engine/model/page';
+import { TEMPLATE_KINDS, type PaperColor, type TemplateKind } from '@/engine/model/page';
+import type { Day } from '@/engine/planner/days';
 import { isDated, type Template } from '@/engine/planner/sequence';
 import { StartDayField } from '@/modules/planner';
 
@@ -11,7 +12,7 @@ import { PagePreview } from './PagePreview';
 
 interface Props {
   readonly value: Template | undefined;
-  /** What a template starts from when none is chosen yet. */
+  /** What a template starts from unless `value` proposed another. */
   readonly defaults: Omit<Template, 'kind'>;
   readonly paperColor?: PaperColor;
   readonly onChange: (template: Template) => void;
@@ -19,7 +20,25 @@ interface Props {
 
 export function TemplateFields({ value, defaults, paperColor = 'white', onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { day, weekStart, language } = value && isDated(value.kind) ? value : defaults;
+  const [proposed] = useState(value);
+  const [pickedDay, setPickedDay] = useState<Day>();
+  // Only the kind that was proposed continues a sequence. The others start from today.
+  const templateOfKind = (kind: TemplateKind): Template => {
+    const template = proposed?.kind === kind ? proposed : { ...defaults, kind };
+    return { ...template, day: pickedDay ?? template.day };
+  };
+  const renderPreview = (kind: TemplateKind): ReactElement => {
+    const { day, weekStart, language } = templateOfKind(kind);
+    return (
+      <PagePreview
+        templateKind={kind}
+        templateDate={day}
+        weekStart={weekStart}
+        language={language}
+        paperColor={paperColor}
+      />
+    );
+  };
   return (
     <>
       <Labeled label={t('planner.template')}>
@@ -27,20 +46,18 @@ export function TemplateFields({ value, defaults, paperColor = 'white', onChange
           label={t('planner.template')}
           choices={TEMPLATE_KINDS.map((kind) => ({ value: kind, label: t(`planner.templates.${kind}`) }))}
           value={value?.kind}
-          onChange={(kind) => onChange({ kind, day, weekStart, language })}
-          renderPicture={(kind) => (
-            <PagePreview
-              templateKind={kind}
-              templateDate={day}
-              weekStart={weekStart}
-              language={language}
-              paperColor={paperColor}
-            />
-          )}
+          onChange={(kind) => onChange(templateOfKind(kind))}
+          renderPicture={renderPreview}
         />
       </Labeled>
       {value && isDated(value.kind) && (
-        <StartDayField template={value} onChange={(next) => onChange({ ...value, day: next })} />
+        <StartDayField
+          template={value}
+          onChange={(day) => {
+            setPickedDay(day);
+            onChange({ ...value, day });
+          }}
+        />
       )}
     </>
   );
