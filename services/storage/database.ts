@@ -25,6 +25,8 @@ async function atomically<Result>(database: SQLiteDatabase, work: () => Promise<
 async function open(): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync('notebooks.db');
   await database.execAsync('PRAGMA foreign_keys = ON');
+  // 16 MB. What one search reads must fit, since a browser reads its files slowly.
+  await database.execAsync('PRAGMA cache_size = -16384');
   const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new Error('The library was saved by a newer version of the app');

@@ -91,10 +91,11 @@ export const MIGRATIONS: readonly string[] = [
   );
 
   CREATE TABLE search_terms (
-    block INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
     term TEXT NOT NULL,
+    block INTEGER NOT NULL,
     pages INTEGER NOT NULL,
-    PRIMARY KEY (block, term)
+    PRIMARY KEY (segment, term, block)
   ) WITHOUT ROWID;
 
   -- Gives a search its page numbers without reading the pages.

@@ -1,10 +1,9 @@
 import type { Database } from './database';
 
-/**
- * A row of `search_terms` holds one term of a block of 32 page keys, with a bit for each page. So the index is a
- * fraction of the text's size, and indexing a page writes only to one small stretch of it.
- */
+/** A row of `search_terms` holds one term of a block of page keys, with a bit for each page. */
 const PAGES_A_BLOCK = 32;
+/** Terms are sorted within a segment. Indexing a page writes to one segment, and a lookup seeks once in each. */
+const BLOCKS_A_SEGMENT = 8;
 
 export const blockOf = (pageKey: number): number => Math.floor(pageKey / PAGES_A_BLOCK);
 
@@ -24,53 +23,45 @@ export async function putTerms(
   for (const [key, terms] of termsByPage) {
     for (const term of terms) bits.set(term, (bits.get(term) ?? 0) + bitOf(key));
   }
-  await database.runAsync('UPDATE search_terms SET pages = pages & ~? WHERE block = ? AND pages & ?', [
-    replaced,
-    block,
-    replaced,
-  ]);
+  const segment = Math.floor(block / BLOCKS_A_SEGMENT);
   await database.runAsync(
-    `INSERT INTO search_terms SELECT ?, value ->> 0, value ->> 1 FROM json_each(?) WHERE TRUE
+    'UPDATE search_terms SET pages = pages & ~? WHERE segment = ? AND block = ? AND pages & ?',
+    [replaced, segment, block, replaced],
+  );
+  await database.runAsync(
+    `INSERT INTO search_terms SELECT ?, value ->> 0, ?, value ->> 1 FROM json_each(?) WHERE TRUE
      ON CONFLICT DO UPDATE SET pages = pages | excluded.pages`,
-    [block, JSON.stringify([...bits])],
+    [segment, block, JSON.stringify([...bits])],
   );
-  await database.runAsync('DELETE FROM search_terms WHERE block = ? AND pages = 0', [block]);
+  await database.runAsync('DELETE FROM search_terms WHERE segment = ? AND pages = 0', [segment]);
 }
 
-async function allBlocks(database: Database): Promise<number[]> {
-  const row = await database.getFirstAsync<{ blocks: string }>(
-    `WITH RECURSIVE found(block) AS (
-       SELECT min(block) FROM search_terms
-       UNION ALL SELECT (SELECT min(block) FROM search_terms WHERE block > found.block) FROM found WHERE block NOT NULL
-     ) SELECT json_group_array(block) AS blocks FROM found WHERE block NOT NULL`,
-    [],
+/** By block, the bits of the pages that have a term in the range. */
+async function pagesInRange(database: Database, range: [string, string]): Promise<Map<number, number>> {
+  // One row of JSON crosses from the database's thread far faster than hundreds of rows.
+  const row = await database.getFirstAsync<{ found: string }>(
+    `SELECT '[' || coalesce(group_concat(block || ',' || pages), '') || ']' AS found FROM search_terms
+     WHERE segment IN (SELECT page_key / ${PAGES_A_BLOCK * BLOCKS_A_SEGMENT} FROM search_pages)
+       AND term BETWEEN ? AND ?`,
+    range,
   );
-  return JSON.parse(row?.blocks ?? '[]') as number[];
+  const pairs = JSON.parse(row?.found ?? '[]') as number[];
+  const bits = new Map<number, number>();
+  for (let at = 0; at < pairs.length; at += 2)
+    bits.set(pairs[at], (bits.get(pairs[at]) ?? 0) | pairs[at + 1]);
+  return bits;
 }
 
-/** The keys of the pages that have a term in every range. */
+/** The keys of the pages that have a term in every range. There must be one. */
 export async function pagesWithTerms(
   database: Database,
   ranges: readonly [string, string][],
 ): Promise<number[]> {
-  let hits = new Map((await allBlocks(database)).map((block) => [block, ~0]));
-  for (const [first, last] of ranges) {
-    // One row of JSON crosses from the database's thread far faster than hundreds of rows.
-    const row = await database.getFirstAsync<{ found: string }>(
-      `SELECT json_group_array(json_array(value, (
-         SELECT json_group_array(pages) FROM search_terms WHERE block = value AND term BETWEEN ? AND ?
-       ))) AS found FROM json_each(?)`,
-      [first, last, JSON.stringify([...hits.keys()])],
-    );
-    const narrowed = new Map<number, number>();
-    for (const [block, terms] of JSON.parse(row?.found ?? '[]') as [number, number[]][]) {
-      const pages = terms.reduce((all, bits) => all | bits, 0) & (hits.get(block) ?? 0);
-      if (pages) narrowed.set(block, pages);
-    }
-    hits = narrowed;
-  }
+  const found: Map<number, number>[] = [];
+  for (const range of ranges) found.push(await pagesInRange(database, range));
   const keys: number[] = [];
-  for (const [block, pages] of hits) {
+  for (const block of found[0].keys()) {
+    const pages = found.reduce((common, bits) => common & (bits.get(block) ?? 0), ~0);
     for (let bit = 0; bit < PAGES_A_BLOCK; bit++)
       if ((pages >>> bit) & 1) keys.push(block * PAGES_A_BLOCK + bit);
   }
