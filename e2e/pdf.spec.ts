@@ -65,7 +65,7 @@ test('a PDF shows under the ink, and its links, outline and page numbers lead th
 
   // Import guessed this page's size.
   await goToPage(page, 36);
-  await expect(page.getByTestId('page-36')).toHaveCSS('width', '500px');
+  await expect(page.getByTestId('page-36')).toHaveAttribute('data-points', '500');
   await reopen(page, 36);
   await expectInk(page, [395, 50, 25, 220], { number: 36 });
 });
