@@ -97,6 +97,8 @@ export function PlayerBar({ clip, isPlaying, onPlay, onPause, onSeek, ...time }:
 const useStyles = themedStyles((palette) => ({
   bar: {
     position: 'absolute',
+    // Over a selection's handles, which are mounted later.
+    zIndex: 1,
     height: BAR.height,
     paddingHorizontal: SPACE.xs,
     flexDirection: 'row',
