@@ -1,22 +1,43 @@
 import { TEXT_METRICS } from '@/constants/text';
 import { mapRect } from '@/engine/geometry/matrix';
-import { union, type Rect } from '@/engine/geometry/rect';
+import { inflate, union, type Rect } from '@/engine/geometry/rect';
 import type { Page } from '@/engine/model/page';
 import { frameMatrix } from '@/engine/objects/frame';
 import { flowOf, reachOf } from '@/engine/text/boxFlow';
 import { hasFields } from '@/engine/text/format';
-import type { Line } from '@/engine/text/layout';
+import { leftOf, widthIn, type Line } from '@/engine/text/layout';
 import type { TextObject } from '@/engine/text/payload';
+import type { Piece } from '@/engine/text/rows';
 
 import { typesetter } from './typesetting';
 
-const looksAlike = (a: Line, b?: Line): boolean =>
-  a.row === b?.row &&
-  hasFields(a, { x: b.x, baseline: b.baseline, stretch: b.stretch }) &&
-  hasFields(a.paragraph, b.paragraph) &&
-  hasFields(a.marker ?? {}, { format: b.marker?.format, label: b.marker?.label });
+const liesAlike = (line: Line, other: Line): boolean =>
+  hasFields(line, { x: other.x, baseline: other.baseline, stretch: other.stretch }) &&
+  hasFields(line.paragraph, other.paragraph) &&
+  hasFields(line.marker ?? {}, { x: other.marker?.x, label: other.marker?.label }) &&
+  hasFields(line.marker?.format ?? {}, other.marker?.format ?? {});
 
-/** The lines in which two versions of a box differ, so that a key repaints only those. Nothing if it must all be repainted. */
+const looksAlike = (piece: Piece, other?: Piece): boolean =>
+  piece.text === other?.text &&
+  hasFields(piece, { x: other.x, gapsBefore: other.gapsBefore, rtl: other.rtl, hangs: other.hangs }) &&
+  piece.face.family === other.face.family &&
+  hasFields(piece.format, other.format);
+
+/** Where `lines` draw something that `others` do not. */
+function areasOnlyIn(lines: readonly Line[], others: readonly Line[], reach: Rect): Rect[] {
+  return lines.flatMap((line, at) => {
+    const other: Line | undefined = others[at];
+    const between = (minX: number, maxX: number): Rect =>
+      inflate({ minX, maxX, minY: line.top, maxY: line.bottom }, line.size * TEXT_METRICS.overhang);
+    if (!other || !liesAlike(line, other)) return [between(reach.minX, reach.maxX)];
+    if (line.row === other.row) return [];
+    return line.row.pieces
+      .filter((piece, index) => !looksAlike(piece, other.row.pieces[index]))
+      .map((piece) => between(leftOf(line, piece), leftOf(line, piece) + widthIn(line, piece)));
+  });
+}
+
+/** The words in which two versions of a box differ, so that a key repaints only those. Nothing if it must all be repainted. */
 export function changedTextArea(before: TextObject, after: TextObject, page: Page): Rect | undefined {
   const { box } = after.payload;
   const isResized = before.w !== after.w || before.h !== after.h;
@@ -27,15 +48,10 @@ export function changedTextArea(before: TextObject, after: TextObject, page: Pag
   const [old, fresh] = [before, after].map((object) => typesetter.layOut(flowOf(object, page)));
   // What was painted while fonts were loading is not what the same box gives now.
   if (old.loading || fresh.loading || !before.payload.fitted) return undefined;
-  const changed = [
-    ...old.lines.filter((line, at) => !looksAlike(line, fresh.lines[at])),
-    ...fresh.lines.filter((line, at) => !looksAlike(line, old.lines[at])),
-  ];
   const reach = union(reachOf(before), reachOf(after));
-  let area: Rect | undefined;
-  for (const { top, bottom, size } of changed) {
-    const overhang = size * TEXT_METRICS.overhang;
-    area = union(area, { ...reach, minY: top - overhang, maxY: bottom + overhang });
-  }
-  return area && mapRect(frameMatrix(after), area);
+  const areas = [
+    ...areasOnlyIn(old.lines, fresh.lines, reach),
+    ...areasOnlyIn(fresh.lines, old.lines, reach),
+  ];
+  return areas.length ? mapRect(frameMatrix(after), areas.reduce<Rect>(union, areas[0])) : undefined;
 }

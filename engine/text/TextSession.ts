@@ -29,7 +29,15 @@ import {
   type RichText,
 } from './richText';
 import type { Typesetter } from './Typesetter';
-import { indentBy, replacementBetween, stepOut, typeInto, type Replacement, type Typed } from './typing';
+import {
+  endOfChange,
+  indentBy,
+  replacementBetween,
+  stepOut,
+  typeInto,
+  type Replacement,
+  type Typed,
+} from './typing';
 
 /** The system's clipboard takes plain text. Pasting the same text again brings back its formats from here. */
 let lastCopied: RichText | undefined;
@@ -267,7 +275,6 @@ export class TextSession {
       );
     const { content } = object.payload;
     if (content === payload.content) return this.state.set({ ...editing, object, pending: undefined });
-    const { start, inserted } = replacementBetween(payload.content, content);
-    this.state.set(caretIn(object, boundaryAtOrAfter(content, start + inserted.length)));
+    this.state.set(caretIn(object, boundaryAtOrAfter(content, endOfChange(payload.content, content))));
   }
 }

@@ -63,7 +63,8 @@ export function reachOf(object: TextObject): Rect {
   const { box, fitted, paragraphs } = object.payload;
   const size = largestSize(object.payload);
   const margin = size * TEXT_METRICS.overhang + box.borderWidth;
-  if (fitted) return inflate(frameRect(object), margin);
+  // A locked box cannot be fitted again when its paper changes.
+  if (fitted && !(object.locked && box.onLines)) return inflate(frameRect(object), margin);
   const inset = paragraphs.reduce(
     (most, paragraph) => Math.max(most, insetOf(paragraph, size, paragraphs.length)),
     0,

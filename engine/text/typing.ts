@@ -37,6 +37,18 @@ export function replacementBetween(before: string, after: string, from = Infinit
   return { start, end: before.length - tail, inserted: after.slice(start, after.length - tail) };
 }
 
+/** Where the caret belongs after undo or redo: behind the change, taken to be as late as it can be. */
+export function endOfChange(before: string, after: string): number {
+  const sameUntil = replacementBetween(before, after, Infinity, after.length).start;
+  const { start, inserted } = replacementBetween(
+    before,
+    after,
+    Infinity,
+    sameUntil + Math.max(0, after.length - before.length),
+  );
+  return start + inserted.length;
+}
+
 const LIST_STARTERS = new Map<string, ListKind>([
   ['- ', 'bullet'],
   ['* ', 'bullet'],

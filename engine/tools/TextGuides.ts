@@ -15,7 +15,7 @@ import type { Sketch, ToolHost } from './tool';
 export type Grip = 'anchor' | 'focus' | 'width' | 'move';
 
 /** In screen pixels. */
-const GUIDE = { outset: 4, line: 1, caret: 2, handle: 7, gripOffset: 16, grip: 7 };
+const GUIDE = { outset: 4, line: 1, caret: 2, handle: 6, gripOffset: 8, gripWidth: 8, gripLength: 12 };
 const SELECTION_OPACITY = 0.28;
 
 /** Where the open box can be dragged, in its own coordinates. */
@@ -35,13 +35,18 @@ function gripOps([grip, at]: [Grip, Point], zoom: number): DrawOp[] {
   const { accent, handle } = OVER_CONTENT;
   if (grip === 'anchor' || grip === 'focus')
     return [{ type: 'fill', color: accent, path: ellipsePath(at, GUIDE.handle / zoom) }];
-  const arm = GUIDE.grip / zoom / 2;
-  const across = linePath(at.x - arm, at.y, at.x + arm, at.y);
-  const path = grip === 'move' ? [...across, ...linePath(at.x, at.y - arm, at.x, at.y + arm)] : across;
-  return [
-    { type: 'fill', color: accent, path: ellipsePath(at, GUIDE.grip / zoom) },
-    { type: 'line', color: handle, width: (1.5 * GUIDE.line) / zoom, path },
-  ];
+  const line = (color: string, width: number, length: number): DrawOp => ({
+    type: 'line',
+    color,
+    width: width / zoom,
+    path: linePath(at.x, at.y - length / zoom / 2, at.x, at.y + length / zoom / 2),
+  });
+  const bar = line(accent, GUIDE.gripWidth, GUIDE.gripLength);
+  if (grip === 'width') return [bar, line(handle, GUIDE.gripWidth - 3 * GUIDE.line, GUIDE.gripLength)];
+  const dots = [-1, 0, 1].flatMap((step) =>
+    ellipsePath({ x: at.x, y: at.y + (step * GUIDE.gripLength) / zoom / 2.5 }, (1.3 * GUIDE.line) / zoom),
+  );
+  return [bar, { type: 'fill', color: handle, path: dots }];
 }
 
 /** Draws the open box's outline, grips, caret and selection over its page. */

@@ -6,6 +6,9 @@ const BUSY_AFTER_MS = 600;
 
 export const host: Host = {
   prepare() {
+    // By default an on-screen keyboard lies over the page, and hides the format bar and the caret.
+    const viewport = document.querySelector<HTMLMetaElement>('meta[name=viewport]');
+    if (viewport) viewport.content += ', interactive-widget=resizes-content';
     if (!__DEV__) addEventListener('online', registerOfflineCache);
     if (!__DEV__) registerOfflineCache();
   },

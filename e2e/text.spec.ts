@@ -1,0 +1,118 @@
+import {
+  choose,
+  closeSheet,
+  control,
+  createNotebook,
+  expect,
+  PHONE,
+  press,
+  reopen,
+  test,
+} from './support/app';
+import { differingPixels, expectInk, expectNoInk, inkIn, pixelsOf } from './support/pixels';
+import { cdp, draw } from './support/pointers';
+
+const AREA = [60, 170, 520, 200];
+const field = (page) => control(page, 'textbox', 'Text box');
+const selected = (page) =>
+  field(page).evaluate(({ value, selectionStart, selectionEnd }) =>
+    value.slice(selectionStart, selectionEnd),
+  );
+
+async function startTyping(page, paper = 'Blank', device = 'mouse') {
+  await createNotebook(page, 'Biology', [paper, 'A4']);
+  await press(page, 'Text');
+  await draw(page, [[100, 200]], { device });
+}
+
+test('text is typed at once, formatted in place, and looks the same afterwards and after a reload', async ({
+  page,
+}) => {
+  await startTyping(page, 'Lined');
+  await page.keyboard.type('The cell has ');
+  await page.keyboard.press('Control+b');
+  await page.keyboard.type('mitochondria');
+  await press(page, 'Bold');
+  await page.keyboard.type(' in it\n- first\nsecond');
+  await expect(field(page)).toHaveValue('The cell has mitochondria in it\nfirst\nsecond');
+  await expect(control(page, 'button', 'Bulleted list')).toHaveAttribute('aria-pressed', 'true');
+
+  await page.keyboard.press('Shift+Home');
+  await press(page, 'Colour');
+  await press(page, 'Highlight', 'switch');
+  await closeSheet(page);
+  await expect(field(page)).toBeFocused();
+  await expectInk(page, AREA, { matches: (red, green, blue) => red > 180 && green > 180 && blue < 170 });
+  await press(page, 'Font: Noto Sans');
+  await press(page, 'Lora');
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.press('Control+a');
+  await expect(control(page, 'button', 'Bold')).toHaveAttribute('aria-pressed', 'mixed');
+  await expect(control(page, 'button', 'Font: Mixed')).toBeVisible();
+  await page.keyboard.press('Control+End');
+  await page.keyboard.type('\n\nlast');
+  await page.keyboard.press('Control+z');
+  await expect(field(page)).toHaveValue(/second\n$/);
+
+  // Inside the outline, and above the caret's line.
+  const inside = [100, 185, 190, 62];
+  await page.waitForTimeout(500);
+  const whileEditing = await pixelsOf(page, inside);
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('The cell has mitochondria in it')).toBeAttached();
+  await reopen(page);
+  await expect.poll(async () => differingPixels(whileEditing, await pixelsOf(page, inside))).toBe(0);
+});
+
+test('composition, dead keys, the clipboard and direction', async ({ page }) => {
+  await startTyping(page);
+  const browser = await cdp(page);
+  const compose = async (steps, text) => {
+    for (const step of steps)
+      await browser.send('Input.imeSetComposition', {
+        text: step,
+        selectionStart: step.length,
+        selectionEnd: step.length,
+      });
+    await browser.send('Input.insertText', { text });
+  };
+  await compose(['n', 'ni', 'nih', 'niha', 'nihao'], '你好');
+  await expect(field(page)).toHaveValue('你好');
+  await compose(['´'], 'é');
+  await page.keyboard.insertText('e\u0301');
+  for (const key of ['Backspace', 'Control+a', 'Control+x', 'Control+v', 'Control+v'])
+    await page.keyboard.press(key);
+  await expect(field(page)).toHaveValue('你好é你好é');
+
+  await page.keyboard.press('Control+a');
+  await page.keyboard.insertText('مرحبا 123!\nHello!');
+  await draw(page, [[300, 500]], { device: 'mouse' });
+  await page.keyboard.press('Escape');
+  await expectInk(page, [100, 190, 60, 40]);
+  await expectNoInk(page, [80, 480, 300, 40]);
+  await reopen(page);
+  await expectInk(page, [100, 190, 60, 40]);
+});
+
+test('on a phone, fingers select and format, and a tick box answers a tap in Read mode', async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await startTyping(page, 'Blank', 'touch');
+  await page.keyboard.type('[] buy oat milk');
+  await draw(page, [[158, 200]], { device: 'touch', holdMs: 600 });
+  await expect.poll(() => selected(page)).toBe('oat');
+  await press(page, 'Select all');
+  await press(page, 'Styles');
+  await press(page, 'Title');
+  await press(page, 'Paragraph');
+  await choose(page, 'Align left');
+  await closeSheet(page);
+  await expect(control(page, 'button', 'Size: 28 pt')).toBeAttached();
+  await press(page, 'Done');
+
+  await press(page, 'Read');
+  const middleOfTickBox = [110, 202, 14, 12];
+  await expectNoInk(page, middleOfTickBox);
+  await draw(page, [[117, 208]], { device: 'touch' });
+  await expect.poll(() => inkIn(page, middleOfTickBox)).toBeGreaterThan(0);
+  await expect(page.getByText('Ticked: buy oat milk', { exact: true })).toBeAttached();
+});
