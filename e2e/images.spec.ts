@@ -70,15 +70,17 @@ test('a GIF repaints only its own bitmap, and only while it is in view', async (
     // Lets the tiles finish.
     await page.waitForTimeout(1500);
     return page.evaluate(async () => {
-      const { prototype } = CanvasRenderingContext2D;
-      const { putImageData } = prototype;
+      // Pixels reach the screen only by way of an ImageData.
+      const original = ImageData;
       const widths = new Set();
-      prototype.putImageData = function (...args) {
-        widths.add(this.canvas.width);
-        putImageData.apply(this, args);
+      window.ImageData = class extends original {
+        constructor(...args) {
+          super(...args);
+          widths.add(this.width);
+        }
       };
       await new Promise((resolve) => setTimeout(resolve, 1500));
-      prototype.putImageData = putImageData;
+      window.ImageData = original;
       return [...widths];
     });
   };
