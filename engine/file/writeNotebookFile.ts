@@ -16,31 +16,45 @@ export interface Attachments {
   assetBytes?(id: Id): Promise<Uint8Array>;
 }
 
+/** One page's compressed objects. An empty page has no entry. */
+export interface PackedPage {
+  readonly entry?: JSZipObject;
+  readonly bytes: number;
+}
+
+interface Economies {
+  /** Awaited between pieces of work. */
+  pace?(): Promise<void>;
+  /** May give an earlier result of `pack` for a page that has not changed. */
+  reuse?(pageId: Id, pack: () => Promise<PackedPage>): Promise<PackedPage>;
+}
+
 const DEFLATED = { compression: 'DEFLATE', compressionOptions: { level: 3 }, createFolders: false } as const;
 
 const isoTime = (time: number): string => new Date(time).toISOString();
 
-async function generate(zip: JSZip): Promise<Uint8Array[]> {
+async function generate(zip: JSZip, pace?: Economies['pace']): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
   await drain(zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' }), (chunk) =>
-    chunks.push(chunk),
+    chunks.push(chunk), pace
   );
   return chunks;
 }
 
 /** JSZip holds every entry until the end, so each page is compressed by itself first, and then only copied. */
-async function compressedEntry(name: string, json: unknown): Promise<JSZipObject> {
+async function compressedEntry(name: string, json: unknown): Promise<PackedPage> {
   const alone = await new JSZip()
     .file(name, JSON.stringify(json), DEFLATED)
     .generateAsync({ type: 'uint8array' });
   await new Promise((resolve) => setTimeout(resolve));
-  return (await JSZip.loadAsync(alone)).files[name];
+  return { entry: (await JSZip.loadAsync(alone)).files[name], bytes: alone.length };
 }
 
 /** `attachments` is asked for once every page has been read, when it is known what they use. */
 export async function writeNotebookFile(
   { notebook, pages, objectsOf }: NotebookContents,
   attachments: () => Promise<Attachments>,
+  { pace, reuse = (_, pack) => pack() }: Economies = {},
 ): Promise<Uint8Array[]> {
   const zip = new JSZip();
   const addJson = (name: string, json: unknown): JSZip => zip.file(name, JSON.stringify(json), DEFLATED);
@@ -54,8 +68,12 @@ export async function writeNotebookFile(
   });
   for (const page of pages) {
     const name = objectsEntry(page.id);
-    const objects = [...(await objectsOf(page.id))].sort(byStackOrder);
-    if (objects.length) zip.files[name] = await compressedEntry(name, objects.map(objectToJson));
+    const { entry } = await reuse(page.id, async () => {
+      await pace?.();
+      const objects = [...(await objectsOf(page.id))].sort(byStackOrder);
+      return objects.length ? compressedEntry(name, objects.map(objectToJson)) : { bytes: 0 };
+    });
+    if (entry) zip.files[name] = entry;
   }
   addJson(
     'pages.json',
@@ -87,5 +105,6 @@ export async function writeNotebookFile(
       });
     }
   }
-  return generate(zip);
+  await pace?.();
+  return generate(zip, pace);
 }

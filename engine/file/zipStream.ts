@@ -6,6 +6,7 @@ const TURN_MS = 8;
 export function drain(
   stream: JSZipStreamHelper<Uint8Array>,
   take: (chunk: Uint8Array) => void,
+  pace: () => Promise<void> = async () => {},
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     let turnEnd = Date.now() + TURN_MS;
@@ -28,7 +29,7 @@ export function drain(
       if (Date.now() < turnEnd) return;
       turnEnd = Infinity;
       stream.pause();
-      setTimeout(resume);
+      setTimeout(() => void pace().then(resume));
     };
     stream.on('data', onData).on('error', fail).on('end', resolve).resume();
   });

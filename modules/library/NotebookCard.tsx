@@ -9,6 +9,7 @@ import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { OVER_CONTENT, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { SyncBadge } from '@/modules/sync';
 import type { StoredNotebook } from '@/services/storage/notebooks';
 
 interface Props {
@@ -57,6 +58,7 @@ export function NotebookCard({ notebook, view, onOpen, onMenu }: Props): ReactEl
             <Typography variant="caption" tone="muted" numberOfLines={1}>
               {edited}
             </Typography>
+<SyncBadge notebookId={notebook.id} />
           </View>
         </View>
       </Tappable>
