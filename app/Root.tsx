@@ -10,6 +10,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { NoticeBar } from '@/components/NoticeBar';
 import { PdfHostView } from '@/services/pdf/connection';
 import { SearchIndexing } from '@/modules/search';
+import { BackgroundSync } from '@/modules/sync';
 
 import { Navigation } from './Navigation';
 import { StorageGate } from './StorageGate';
@@ -25,6 +26,7 @@ export function Root(): ReactElement {
             <Themed>
               <StorageGate>
                 <Navigation />
+                <BackgroundSync />
                 <SearchIndexing />
                 <NoticeBar />
                 <PdfHostView />

@@ -16,12 +16,14 @@ import { plannerSlice } from '@/modules/planner';
 import { preferencesSlice } from '@/modules/preferences';
 import { shapesSlice } from '@/modules/shapes';
 import { textSlice } from '@/modules/text';
+import { lastSyncSlice, syncSlice } from '@/modules/sync';
 
 const REMEMBERED = [
   // These survive a restart. A field that a stored copy lacks takes its default.
   preferencesSlice,
   lassoSlice,
   plannerSlice,
+  lastSyncSlice,
   colorsSlice,
   comfortSlice,
   pensSlice,
@@ -35,6 +37,7 @@ const REMEMBERED = [
 const reducer = combineSlices(
   // These start afresh.
   librarySlice,
+  syncSlice,
   toolSlice,
   ...REMEMBERED,
 );

@@ -8,12 +8,14 @@ import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
 import { WeekStartPanel } from '@/modules/planner';
 import { AppearancePanel } from '@/modules/preferences';
+import { SyncPanel } from '@/modules/sync';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen overline={t('settings.overline')} title={t('settings.title')}>
       <AccountPanel />
+      <SyncPanel />
       <AppearancePanel />
       <WeekStartPanel />
       <FontsPanel />

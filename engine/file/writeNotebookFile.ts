@@ -35,8 +35,10 @@ const isoTime = (time: number): string => new Date(time).toISOString();
 
 async function generate(zip: JSZip, pace?: Economies['pace']): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
-  await drain(zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' }), (chunk) =>
-    chunks.push(chunk), pace
+  await drain(
+    zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' }),
+    (chunk) => chunks.push(chunk),
+    pace,
   );
   return chunks;
 }

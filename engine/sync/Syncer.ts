@@ -43,7 +43,8 @@ export class Syncer<Copy> {
       for (let round = 1; ; round++) {
         const failures = await this.pass();
         if (!failures.length) return;
-        if (round === ROUNDS || failures.some((error) => failureCodeOf(error) !== 'conflict')) throw failures[0];
+        if (round === ROUNDS || failures.some((error) => failureCodeOf(error) !== 'conflict'))
+          throw failures[0];
       }
     });
   }
@@ -81,8 +82,15 @@ export class Syncer<Copy> {
     const state = this.stateOf(entry);
     const title = notebook?.title ?? remote?.title;
     const isGone = !notebook || !!notebook.deletedAt;
-    if (title === undefined || (isGone && state === 'synced') || (!notebook && state === 'local')) return undefined;
-    return { id, title, state, editedAt: notebook?.updatedAt, rival: state === 'conflict' ? remote : undefined };
+    if (title === undefined || (isGone && state === 'synced') || (!notebook && state === 'local'))
+      return undefined;
+    return {
+      id,
+      title,
+      state,
+      editedAt: notebook?.updatedAt,
+      rival: state === 'conflict' ? remote : undefined,
+    };
   }
 
   private async pass(): Promise<unknown[]> {
@@ -115,20 +123,27 @@ export class Syncer<Copy> {
     const { id, notebook, record } = entry;
     const progress: Progress = (share) =>
       this.files.set(
-        this.files.get().map((file) => (file.id === id ? { ...file, state: 'syncing', progress: share } : file)),
+        this.files
+          .get()
+          .map((file) => (file.id === id ? { ...file, state: 'syncing', progress: share } : file)),
       );
     this.running = id;
     if (step === 'upload' && notebook) {
       const writeId = newId();
       // The revision was read before the file is built, so an edit made meanwhile stays unsynced.
       const { revision } = notebook;
-      await ports.writeRecord(id, { ...record, accountId, unanswered: { ...record?.unanswered, [writeId]: revision } });
+      await ports.writeRecord(id, {
+        ...record,
+        accountId,
+        unanswered: { ...record?.unanswered, [writeId]: revision },
+      });
       const written = await ports.upload(id, remote?.version, writeId, progress);
       await ports.writeRecord(id, { accountId, version: written.version, revision });
       return written;
     }
     if (step === 'download' && remote) {
-      if (!ports.isOpen(id)) await ports.replace(remote, await ports.download(remote, progress), notebook?.revision);
+      if (!ports.isOpen(id))
+        await ports.replace(remote, await ports.download(remote, progress), notebook?.revision);
     } else if (step === 'purge' && remote) return ports.purge(remote);
     else if (step === 'remove') await ports.remove(id, notebook?.revision);
     else await ports.writeRecord(id);

@@ -24,5 +24,6 @@ export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as shapes } from './shapes.json';
 export { default as stickers } from './stickers.json';
+export { default as sync } from './sync.json';
 export { default as text } from './text.json';
 export { default as zoomWindow } from './zoomWindow.json';

@@ -16,6 +16,7 @@ import { shapesFeature } from '@/modules/shapes';
 import { saveStickerAction, stickersFeature } from '@/modules/stickers';
 import { textFeature } from '@/modules/text';
 import { zoomWindowFeature } from '@/modules/zoomWindow';
+import { syncFeature } from '@/modules/sync';
 
 import { readFeature } from './readFeature';
 
@@ -40,6 +41,7 @@ export const FEATURES: readonly EditorFeature[] = [
   linksFeature,
   readFeature,
   pagesFeature,
+  syncFeature,
   comfortFeature,
   pdfFeature,
   exportFeature,

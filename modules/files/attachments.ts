@@ -18,10 +18,16 @@ export interface Reference {
 }
 
 /** The stored assets and fonts that a notebook needs, given what its objects refer to. */
-export async function attachmentsOf(notebook: Notebook, references: readonly Reference[]): Promise<Attachments> {
-  const used = (wanted: ReferenceType): Id[] => references.filter(({ type }) => type === wanted).map(({ id }) => id);
+export async function attachmentsOf(
+  notebook: Notebook,
+  references: readonly Reference[],
+): Promise<Attachments> {
+  const used = (wanted: ReferenceType): Id[] =>
+    references.filter(({ type }) => type === wanted).map(({ id }) => id);
   const fonts = familiesOf(new Set(used('font')));
-  const ids = new Set([notebook.sourcePdfAssetId ?? [], used('asset'), fonts.map(({ assetId }) => assetId)].flat());
+  const ids = new Set(
+    [notebook.sourcePdfAssetId ?? [], used('asset'), fonts.map(({ assetId }) => assetId)].flat(),
+  );
   const assets = (await Promise.all([...ids].map(readAsset))).filter((asset): asset is Asset => !!asset);
   return { assets, fonts };
 }

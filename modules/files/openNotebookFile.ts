@@ -13,10 +13,12 @@ import { adoptAttachments } from './attachments';
 export async function openNotebookFile(file: IncomingFile): Promise<Id> {
   if (file.size > FILE_LIMITS.bytes) throw new FileRefusal('tooLarge');
   const read = await readNotebookFile(await file.bytes());
-  const contents = withNewIds(await adoptAttachments(read, async (asset) => {
-    const bytes = await read.assetBytes(asset.id);
-    return storeAsset(() => [bytes], asset);
-  }));
+  const contents = withNewIds(
+    await adoptAttachments(read, async (asset) => {
+      const bytes = await read.assetBytes(asset.id);
+      return storeAsset(() => [bytes], asset);
+    }),
+  );
   await storeNotebook(contents);
   return contents.notebook.id;
 }

@@ -58,7 +58,7 @@ export function NotebookCard({ notebook, view, onOpen, onMenu }: Props): ReactEl
             <Typography variant="caption" tone="muted" numberOfLines={1}>
               {edited}
             </Typography>
-<SyncBadge notebookId={notebook.id} />
+            <SyncBadge notebookId={notebook.id} />
           </View>
         </View>
       </Tappable>

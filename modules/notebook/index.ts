@@ -2,8 +2,10 @@ export { EditorContext, useActiveTool, useEditor, type Editor } from './editorCo
 export type { EditorFeature, SheetEntry, ToggleEntry, ToolEntry } from './feature';
 export {
   acquireNotebook,
+  closeIfIdle,
   forgetNotebook,
   hasUnsavedWork,
+  isInUse,
   notebookReplaced,
   relabel,
   saveAll,

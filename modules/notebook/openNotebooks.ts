@@ -85,6 +85,19 @@ export function forgetNotebook(id: Id): void {
   notebookReplaced.emit(id);
 }
 
+/** Whether someone holds the notebook, or it has edits that are not on disk. */
+export function isInUse(id: Id): boolean {
+  const entry = entries.get(id);
+  return !!entry && (entry.users > 0 || !!entry.open?.saver.hasUnsavedWork);
+}
+
+/** Drops the document unless it is in use, and says whether its stored copy may now be replaced. */
+export function closeIfIdle(id: Id): boolean {
+  if (isInUse(id)) return false;
+  entries.delete(id);
+  return true;
+}
+
 export async function relabel(id: Id, label: Pick<Notebook, 'title' | 'coverColor'>): Promise<void> {
   await relabelNotebook(id, label);
   const notebook = entries.get(id)?.open?.document.notebook;

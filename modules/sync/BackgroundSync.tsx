@@ -27,6 +27,11 @@ export function BackgroundSync(): ReactElement | null {
   const rival = file?.rival;
   if (!file || !rival || isEditing) return null;
   return (
-    <ConflictSheet key={rival.version} file={file} rival={rival} onClose={() => setPutOff([...putOff, rival.version])} />
+    <ConflictSheet
+      key={rival.version}
+      file={file}
+      rival={rival}
+      onClose={() => setPutOff([...putOff, rival.version])}
+    />
   );
 }

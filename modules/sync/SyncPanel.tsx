@@ -58,10 +58,14 @@ export function SyncPanel(): ReactElement | null {
           </Typography>
           {value !== undefined && <Typography variant="caption">{t('common.percent', { value })}</Typography>}
           <SyncBadge notebookId={id} />
-          {rival && <Button label={t('sync.resolve')} accessibilityHint={title} onPress={() => setResolving(id)} />}
+          {rival && (
+            <Button label={t('sync.resolve')} accessibilityHint={title} onPress={() => setResolving(id)} />
+          )}
         </Row>
       ))}
-      {listed.length > rows && <Button variant="quiet" label={t('sync.more')} onPress={() => setRows(rows * 4)} />}
+      {listed.length > rows && (
+        <Button variant="quiet" label={t('sync.more')} onPress={() => setRows(rows * 4)} />
+      )}
       {others.length > 0 && (
         <>
           <Typography variant="detail" tone="muted">

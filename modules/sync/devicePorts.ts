@@ -16,7 +16,12 @@ import { signedRequest } from '@/services/api/signedRequest';
 import { i18n } from '@/services/i18n';
 import { readContents } from '@/services/storage/notebooks';
 import { storeNotebook } from '@/services/storage/storeNotebook';
-import { listSyncEntries, removeSynced, storeDownload, writeSyncRecord } from '@/services/storage/syncRecords';
+import {
+  listSyncEntries,
+  removeSynced,
+  storeDownload,
+  writeSyncRecord,
+} from '@/services/storage/syncRecords';
 
 import { penLifted } from './penState';
 

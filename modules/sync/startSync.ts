@@ -36,7 +36,9 @@ export function startSync(accountId: Id, dispatch: Dispatch): () => void {
     const failed = schedule.failure.get();
     const files = syncer.files
       .get()
-      .map((file) => (failed?.isFinal && file.state === 'pending' ? { ...file, state: 'error' as const } : file));
+      .map((file) =>
+        failed?.isFinal && file.state === 'pending' ? { ...file, state: 'error' as const } : file,
+      );
     const failure = failed && { message: describeFailure(failed.error), isFinal: failed.isFinal };
     dispatch(syncReported({ files, failure }));
   };

@@ -41,6 +41,7 @@ export async function purgeNotebook(id: Id): Promise<void> {
   await transaction(async (database) => {
     await database.runAsync('DELETE FROM pages WHERE notebook_id = ?', [id]);
     await database.runAsync('DELETE FROM notebooks WHERE id = ?', [id]);
+    await database.runAsync('UPDATE sync_records SET purged = 1 WHERE notebook_id = ?', [id]);
   });
   notebookStored.emit(id);
 }

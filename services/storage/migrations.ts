@@ -48,6 +48,13 @@ export const MIGRATIONS: readonly string[] = [
     FOREIGN KEY (page_key, object_id) REFERENCES objects ON DELETE CASCADE
   ) WITHOUT ROWID;
 
+  -- No foreign key: a record outlives its notebook until the server knows of the purge.
+  CREATE TABLE sync_records (
+    notebook_id TEXT PRIMARY KEY,
+    body TEXT NOT NULL,
+    purged INTEGER NOT NULL DEFAULT 0
+  );
+
   CREATE TABLE assets (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL,

@@ -13,7 +13,8 @@ type MayChange = (revision: number | undefined) => boolean;
 class ChangedMeanwhile extends Error {}
 
 const revisionOf = async (database: Database, id: Id): Promise<number | undefined> =>
-  (await database.getFirstAsync<{ revision: number }>('SELECT revision FROM notebooks WHERE id = ?', [id]))?.revision;
+  (await database.getFirstAsync<{ revision: number }>('SELECT revision FROM notebooks WHERE id = ?', [id]))
+    ?.revision;
 
 /** Every notebook and record. A notebook with no record becomes this account's, so that no other uploads it unasked. */
 export async function listSyncEntries(accountId: Id): Promise<LocalEntry[]> {
@@ -40,7 +41,10 @@ export async function listSyncEntries(accountId: Id): Promise<LocalEntry[]> {
 export async function writeSyncRecord(id: Id, record?: SyncRecord): Promise<void> {
   await query((database) =>
     record
-      ? database.runAsync('UPDATE sync_records SET body = ? WHERE notebook_id = ?', [JSON.stringify(record), id])
+      ? database.runAsync('UPDATE sync_records SET body = ? WHERE notebook_id = ?', [
+          JSON.stringify(record),
+          id,
+        ])
       : database.runAsync('DELETE FROM sync_records WHERE notebook_id = ?', [id]),
   );
 }
@@ -98,7 +102,10 @@ export async function readPageStamps(notebookId: Id): Promise<Map<Id, string>> {
 }
 
 /** What the objects of these pages refer to. */
-export const readReferences = (notebookId: Id, pageIds: readonly Id[]): Promise<{ type: ReferenceType; id: Id }[]> =>
+export const readReferences = (
+  notebookId: Id,
+  pageIds: readonly Id[],
+): Promise<{ type: ReferenceType; id: Id }[]> =>
   query((database) =>
     database.getAllAsync(
       `SELECT DISTINCT type, target_id AS id FROM object_references WHERE page_key IN
