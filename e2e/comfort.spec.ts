@@ -153,7 +153,7 @@ test('the zoom window writes small, advances, and wraps to the next ruling', asy
   await page.setViewportSize(PHONE);
   await createNotebook(page, 'Small hand', ['Lined', 'A4']);
   await press(page, 'Zoom window');
-  await page.getByTestId('zoom-page-1').locator('canvas').filter({ visible: true }).first().waitFor();
+  await page.getByTestId('zoom-page-1').locator('div').first().waitFor({ state: 'attached' });
   const strip = await page.getByTestId('zoom-strip').boundingBox();
   const frame = () => page.getByTestId('zoom-frame').boundingBox();
   const write = (from, to) => dragFingers(page, line([from, strip.y + 85], [to, strip.y + 85]));

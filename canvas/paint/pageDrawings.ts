@@ -5,14 +5,17 @@ import { overlaps, type Rect } from '@/engine/geometry/rect';
 import type { Notebook } from '@/engine/model/notebook';
 import type { Page } from '@/engine/model/page';
 import { drawingOf } from '@/engine/objects/operations';
-import type { CanvasObject } from '@/engine/objects/registry';
+import { kindOf, type CanvasObject } from '@/engine/objects/registry';
 import { backdropOf } from '@/engine/paper/backdrop';
 
 /** Drawings from the bottom up. Each is worked out only when its turn comes. */
 export type Drawings = Iterable<readonly DrawOp[]>;
 
-export function* objectDrawings(objects: readonly CanvasObject[], page: Page): Drawings {
-  for (const object of objects) yield drawingOf(object, page);
+/** With `smallScale`, in pixels a point, detail that would not show at that size is left out. */
+export function* objectDrawings(objects: readonly CanvasObject[], page: Page, smallScale?: number): Drawings {
+  for (const object of objects) {
+    yield (smallScale && kindOf(object).drawSmall?.(object, page, smallScale)) || drawingOf(object, page);
+  }
 }
 
 export function* backdropDrawings(page: Page, notebook: Notebook, rect: Rect): Drawings {

@@ -42,6 +42,10 @@ export function paintOps(ops: readonly DrawOp[], target: PaintTarget): void {
 
 /** A promise, which never rejects, while something that the ops need is loading. */
 export function missingFor(ops: readonly DrawOp[], target: PaintTarget): Promise<unknown> | undefined {
-  const loads = ops.flatMap((op) => painterOf(op)?.missing?.(op, target) ?? []);
-  return loads.length ? Promise.allSettled(loads) : undefined;
+  let loads: Promise<unknown>[] | undefined;
+  for (const op of ops) {
+    const loading = painterOf(op)?.missing?.(op, target);
+    if (loading) (loads ??= []).push(loading);
+  }
+  return loads && Promise.allSettled(loads);
 }

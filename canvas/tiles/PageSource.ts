@@ -32,7 +32,7 @@ export class PageSource {
     readonly content: PageContent,
   ) {}
 
-  drawingsIn(layer: TiledLayer, rect: Rect): Drawings | undefined {
+  drawingsIn(layer: TiledLayer, rect: Rect, scale: number): Drawings | undefined {
     const { page, notebook } = this;
     const objects = this.content
       .within(rect)
@@ -42,7 +42,7 @@ export class PageSource {
     if (backdrop.length <= 1 && !objects.length) return undefined;
     return (function* () {
       yield* backdrop;
-      yield* objectDrawings(objects, page);
+      yield* objectDrawings(objects, page, layer === 'preview' ? scale : undefined);
     })();
   }
 }

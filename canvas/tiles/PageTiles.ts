@@ -122,7 +122,7 @@ export class PageTiles {
     return new TilePlane(this.box.addPlane(layer), scale, {
       bounds: pageRect(this.source.page),
       priority: PRIORITIES[layer],
-      drawingsIn: (rect) => this.source.drawingsIn(layer, rect),
+      drawingsIn: (rect) => this.source.drawingsIn(layer, rect, scale),
       onPainted: () => this.review(),
     });
   }

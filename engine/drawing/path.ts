@@ -14,8 +14,11 @@ export const OPERAND_COUNT: readonly number[] = [2, 2, 4, 5, 6, 0];
 /** Verbs and their coordinates in one flat list, such as `[MOVE, 0, 0, LINE, 10, 0, CLOSE]`. Fills are non-zero. */
 export type Path = readonly number[] | Float32Array;
 
-export const polylinePath = (points: readonly Point[]): number[] =>
-  points.flatMap(({ x, y }, index) => [index ? LINE : MOVE, x, y]);
+export function polylinePath(points: readonly Point[]): number[] {
+  const path: number[] = [];
+  for (const { x, y } of points) path.push(path.length ? LINE : MOVE, x, y);
+  return path;
+}
 
 export const polygonPath = (points: readonly Point[]): number[] => [...polylinePath(points), CLOSE];
 

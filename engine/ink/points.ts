@@ -44,8 +44,9 @@ export function placePoints(onPage: ArrayLike<number>): PlacedPoints {
 }
 
 /** The positions alone, moved by `origin`. */
-export const positionsOf = (points: ArrayLike<number>, origin: Point = { x: 0, y: 0 }): Point[] =>
-  Array.from({ length: points.length / STRIDE }, (_, at) => ({
-    x: origin.x + points[at * STRIDE + X],
-    y: origin.y + points[at * STRIDE + Y],
-  }));
+export function positionsOf(points: ArrayLike<number>, origin: Point = { x: 0, y: 0 }): Point[] {
+  const positions: Point[] = [];
+  for (let at = 0; at < points.length; at += STRIDE)
+    positions.push({ x: origin.x + points[at + X], y: origin.y + points[at + Y] });
+  return positions;
+}

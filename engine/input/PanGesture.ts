@@ -1,4 +1,6 @@
-import { distance, midpoint, type Point } from '../geometry/point';
+import { ZOOM_RANGE } from '@/constants/limits';
+
+import { clamp, distance, midpoint, type Point } from '../geometry/point';
 import type { Sample } from '../tools/tool';
 import type { Camera, Pose } from '../view/Camera';
 import type { Glide } from './Glide';
@@ -10,12 +12,18 @@ const TAP_MS = 350;
 /** How much the distance between two fingers must change, as a share, before they zoom. */
 const PINCH_SLOP = 0.12;
 
+interface Span {
+  readonly center: Point;
+  readonly size: number;
+}
+
 /** One or more pointers that pan and pinch, from the first going down until the last lifts. */
 export class PanGesture {
   /** How far the drag has gone on past the end of the last page. */
   pull = 0;
   isPinch = false;
-  private restingSpan = 0;
+  /** The fingers' distance at a zoom of 1, and the point of the layout between them. */
+  private grip?: { size: number; center: Point };
   /** The view has followed each as far as `at`. */
   private readonly pointers = new Map<number, { start: Point; at: Point; latest: Point }>();
   private readonly startPose: Pose;
@@ -42,6 +50,7 @@ export class PanGesture {
   }
 
   add(id: number, at: Point, start: Point = at): void {
+    this.grip = undefined;
     this.pointers.set(id, { start, at, latest: at });
     this.moved ||= distance(start, at) > TAP_SLOP;
     this.mostPointers = Math.max(this.mostPointers, this.pointers.size);
@@ -58,16 +67,10 @@ export class PanGesture {
     const after = this.span();
     const dx = after.center.x - before.center.x;
     const dy = after.center.y - before.center.y;
-    // Fingers that pan together never keep their distance exactly, and each new zoom costs a repaint.
-    this.restingSpan = after.size && (this.restingSpan || before.size);
-    this.isPinch ||= Math.abs(Math.log(after.size / this.restingSpan)) > PINCH_SLOP;
-    if (this.isPinch && this.restingSpan) {
-      this.camera.zoomBy(after.size / this.restingSpan, before.center);
-      this.restingSpan = after.size;
-    }
+    if (this.followPinch(before, after)) return;
 
     const pulling = this.camera.isAtEnd && (this.pull > 0 || dy < 0);
-    this.pull = pulling && !this.isPinch ? Math.max(0, this.pull - dy) : 0;
+    this.pull = pulling ? Math.max(0, this.pull - dy) : 0;
     this.camera.panBy(dx, this.pull > 0 ? 0 : dy);
     this.glide.track(dx, dy, sample.time);
   }
@@ -75,6 +78,7 @@ export class PanGesture {
   lift(id: number, at: Point): void {
     this.moved ||= distance(this.pointers.get(id)?.start ?? at, at) > TAP_SLOP;
     this.pointers.delete(id);
+    this.grip = undefined;
   }
 
   cancel(id: number): void {
@@ -107,7 +111,33 @@ export class PanGesture {
     return Math.abs(distance(first.latest, second.latest) - distance(first.start, second.start));
   }
 
-  private span(): { center: Point; size: number } {
+  /** Says whether the fingers are pinching, and if so keeps what they hold between them. */
+  private followPinch(before: Span, after: Span): boolean {
+    const { camera } = this;
+    if (!before.size || !after.size) {
+      this.grip = undefined;
+      return false;
+    }
+    const { x, y, zoom } = camera.pose.get();
+    this.grip ??= {
+      size: before.size / zoom,
+      center: { x: (before.center.x - x) / zoom, y: (before.center.y - y) / zoom },
+    };
+    const wanted = after.size / this.grip.size;
+    // Fingers that pan together never keep their distance exactly, and each new zoom costs a repaint.
+    this.isPinch ||= Math.abs(Math.log(wanted / zoom)) > PINCH_SLOP;
+    if (!this.isPinch) return false;
+    const next = clamp(wanted, ZOOM_RANGE.min, ZOOM_RANGE.max);
+    camera.moveTo({
+      x: after.center.x - this.grip.center.x * next,
+      y: after.center.y - this.grip.center.y * next,
+      zoom: next,
+    });
+    this.pull = 0;
+    return true;
+  }
+
+  private span(): Span {
     const [first, second = first] = [...this.pointers.values()].map(({ at }) => at);
     return { center: midpoint(first, second), size: distance(first, second) };
   }

@@ -60,6 +60,8 @@ export interface ObjectKind<Item extends PlacedObject<string, unknown>> {
   /** Only kinds with this can be erased. A partial erase cuts these strokes; with none, the object goes whole. */
   readonly asStrokes?: (object: Item) => readonly Body<StrokePayload>[];
   draw(object: Item, page: Page): readonly DrawOp[];
+  /** A cheaper drawing that looks the same at `scale` pixels a point, if there is one. For previews. */
+  drawSmall?(object: Item, page: Page, scale: number): readonly DrawOp[] | undefined;
   /** The payload with every id that it names passed through `map`. Serves both to list and to replace them. */
   mapReferences?(payload: Item['payload'], map: (type: ReferenceType, id: Id) => Id): Item['payload'];
   /** What search finds it by, and a screen reader says. */

@@ -1,4 +1,5 @@
 import type { DrawOp } from '../drawing/ops';
+import { LINE, polylinePath } from '../drawing/path';
 import { chain, IDENTITY, scaleOf, type Matrix } from '../geometry/matrix';
 import { inflate, rectAt } from '../geometry/rect';
 import { CenterLine } from '../ink/CenterLine';
@@ -91,4 +92,19 @@ export const strokeKind: ObjectKind<StrokeObject> = {
   asStrokes: (stroke) => [stroke],
   landmarks: (stroke) => positionsOf(stroke.payload.points, stroke),
   draw: strokeDrawing,
+  drawSmall(stroke, page, scale) {
+    const { payload } = stroke;
+    if (payload.width * scale > 1 || payload.dash !== 'solid') return undefined;
+    const path = polylinePath(positionsOf(payload.points, stroke));
+    path.push(LINE, path[path.length - 2], path[path.length - 1]);
+    return [
+      {
+        type: 'line',
+        path,
+        width: payload.width,
+        color: colorOn(page, payload.color),
+        ...tintOn(page, payload),
+      },
+    ];
+  },
 };
