@@ -48,10 +48,13 @@ export function restingBitmap(plane: HTMLElement, raster: Raster): Bitmap {
   const { width, height } = element;
   const context = element.getContext('bitmaprenderer');
   return {
-    refresh() {
+    refresh(area) {
       staging ??= new OffscreenCanvas(width, height);
       if (staging.width !== width || staging.height !== height) Object.assign(staging, { width, height });
-      copy(raster, raster.pixels, staging.getContext('2d', { willReadFrequently: true }));
+      const next = staging.getContext('2d', { willReadFrequently: true });
+      // Copying the old pixels is several times cheaper than converting them again.
+      if (widthOf(area) < width || heightOf(area) < height) next?.drawImage(element, 0, 0);
+      copy(raster, area, next);
       context?.transferFromImageBitmap(staging.transferToImageBitmap());
     },
     remove() {
