@@ -11,6 +11,7 @@ import { FontsScreen } from '@/modules/fonts';
 import { Bin, NewNotebookForm } from '@/modules/library';
 import { Search } from '@/modules/search';
 
+import { ContentLibraryScreen } from './screens/ContentLibraryScreen';
 import { EditorScreen } from './screens/EditorScreen';
 import { LibraryScreen } from './screens/LibraryScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
@@ -29,6 +30,7 @@ const LINKING: LinkingOptions<Routes> = {
         screens: {
           Library: '',
           Search: 'search',
+          ContentLibrary: 'discover',
           Settings: 'settings',
         },
       },
@@ -45,6 +47,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Search" component={Search} />
+      <Tab.Screen name="ContentLibrary" component={ContentLibraryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -9,6 +9,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { NoticeBar } from '@/components/NoticeBar';
 import { PdfHostView } from '@/services/pdf/connection';
+import { EntitlementRefresh } from '@/modules/billing';
 import { SearchIndexing } from '@/modules/search';
 import { BackgroundSync } from '@/modules/sync';
 
@@ -28,6 +29,7 @@ export function Root(): ReactElement {
                 <Navigation />
                 <BackgroundSync />
                 <SearchIndexing />
+                <EntitlementRefresh />
                 <NoticeBar />
                 <PdfHostView />
               </StorageGate>

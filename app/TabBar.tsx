@@ -17,6 +17,7 @@ import { themedStyles, useScheme } from '@/hooks/useTheme';
 const TABS: Record<keyof TabRoutes, { glyph: Glyph; label: ParseKeys }> = {
   Library: { glyph: 'book', label: 'library.title' },
   Search: { glyph: 'search', label: 'search.title' },
+  ContentLibrary: { glyph: 'compass', label: 'catalogue.title' },
   Settings: { glyph: 'settings', label: 'settings.title' },
 };
 

@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import { billingSlice } from '@/modules/billing';
 import { colorsSlice } from '@/modules/colors';
 import { comfortSlice } from '@/modules/comfort';
 import { eraserSlice } from '@/modules/eraser';
@@ -32,6 +33,7 @@ const REMEMBERED = [
   eraserSlice,
   shapesSlice,
   exportSlice,
+  billingSlice,
 ] as const;
 
 const reducer = combineSlices(

@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 export type TabRoutes = {
   Library: undefined;
   Search: undefined;
+  ContentLibrary: undefined;
   Settings: undefined;
 };
 

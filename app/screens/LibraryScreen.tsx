@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AdSlot } from '@/modules/billing';
 import { OpenFileButton } from '@/modules/files';
 import { Library } from '@/modules/library';
 import { ImportPdfButton } from '@/modules/pdf';
@@ -7,6 +8,7 @@ import { ImportPdfButton } from '@/modules/pdf';
 export function LibraryScreen(): ReactElement {
   return (
     <Library
+      banner={<AdSlot />}
       importers={
         <>
           <ImportPdfButton />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { AccountPanel } from '@/modules/account';
+import { SubscriptionPanel } from '@/modules/billing';
 import { ComfortPanel } from '@/modules/comfort';
 import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     <Screen overline={t('settings.overline')} title={t('settings.title')}>
       <AccountPanel />
       <SyncPanel />
+      <SubscriptionPanel />
       <AppearancePanel />
       <WeekStartPanel />
       <FontsPanel />

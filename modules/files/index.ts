@@ -1,5 +1,6 @@
 export { AddFilesButton } from './AddFilesButton';
 export { OpenFileButton } from './OpenFileButton';
+export { openNotebookFile } from './openNotebookFile';
 export { reportAddFailure } from './reportAddFailure';
 export { fileNameFor, shareNotebookFile } from './shareNotebookFile';
 export { buildSyncedFile, fetchSyncedFile } from './syncedFile';

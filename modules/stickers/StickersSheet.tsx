@@ -8,6 +8,7 @@ import { messageOf, notify } from '@/components/notices';
 import { Sheet, type Closable } from '@/components/Sheet';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { AddFilesButton, reportAddFailure } from '@/modules/files';
+import { GifSheet } from '@/modules/gifs';
 import { useSelect } from '@/modules/lasso';
 import { useEditor } from '@/modules/notebook';
 import { i18n } from '@/services/i18n';
@@ -38,6 +39,7 @@ export function StickersSheet({ onClose }: Closable): ReactElement {
   const stickers = useStickers();
   const columns = useIsTablet() ? 4 : 2;
   const [edited, setEdited] = useState<Sticker>();
+  const [findsGif, setFindsGif] = useState(false);
 
   const place = (sticker: Sticker): void => {
     onClose();
@@ -56,6 +58,8 @@ export function StickersSheet({ onClose }: Closable): ReactElement {
         pick={() => pickFromPhotos('images')}
         add={addStickerFromFile}
       />
+      <Button glyph="search" label={t('gifs.open')} onPress={() => setFindsGif(true)} />
+      {findsGif && <GifSheet onPlaced={onClose} onClose={() => setFindsGif(false)} />}
       {stickers?.length === 0 && (
         <BlankSlate glyph="smile" title={t('stickers.empty')} hint={t('stickers.emptyHint')} />
       )}

@@ -14,6 +14,13 @@ export const outsideFiles: OutsideFiles = {
       chunks: () => blobChunks(blob),
     };
   },
+  lend(name, bytes, keep) {
+    const uri = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    return outsideFiles
+      .open(uri, name)
+      .then(keep)
+      .finally(() => URL.revokeObjectURL(uri));
+  },
   async share(name, mime, chunks) {
     const parts: BlobPart[] = [];
     for await (const chunk of chunks) parts.push(chunk as Uint8Array<ArrayBuffer>);

@@ -21,6 +21,12 @@ export interface AssetFiles {
 
 export interface OutsideFiles {
   open(uri: string, name: string): Promise<IncomingFile>;
+  /** Makes a file of downloaded bytes, which lasts until `keep` is done with it. */
+  lend<Result>(
+    name: string,
+    bytes: Uint8Array,
+    keep: (file: IncomingFile) => Promise<Result>,
+  ): Promise<Result>;
   /** Hands a file to the share sheet on a phone, and downloads it on the web. */
   share(name: string, mime: string, chunks: Chunks): Promise<void>;
 }

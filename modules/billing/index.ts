@@ -1,0 +1,4 @@
+export { AdSlot } from './AdSlot';
+export { billingSlice } from './billingSlice';
+export { EntitlementRefresh } from './EntitlementRefresh';
+export { SubscriptionPanel } from './SubscriptionPanel';

@@ -1,0 +1,2 @@
+export { ContentLibrary } from './ContentLibrary';
+export { Listing } from './Listing';
