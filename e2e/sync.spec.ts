@@ -1,5 +1,7 @@
+import { aPdf } from '../testing/pdfs';
 import { anotherDevice, register, signIn } from './support/account';
 import { control, createNotebook, expect, pageReady, PHONE, press, test } from './support/app';
+import { importPdf } from './support/pdf';
 import { draw, line } from './support/pointers';
 
 const cards = (page) => page.getByTestId('notebook-card');
@@ -63,4 +65,26 @@ test("a new notebook's cut-off upload is retried, and the next account does not 
   expect(uploads).toBe(2);
   await press(page, 'Add to this account');
   await expect.poll(() => uploads).toBe(3);
+});
+
+test('a PDF reaches a new device, and a confirmed purge removes it there', async ({ page, browser }) => {
+  const email = await register(page);
+  await importPdf(page, Buffer.from(await aPdf(2)));
+  await press(page, 'Back');
+  await expect(cards(page)).toContainText('Synced');
+  const other = await anotherDevice(browser);
+  await signIn(other, email);
+  await expect(cards(other)).toContainText('Synced');
+
+  await press(other, 'Notebook options');
+  await press(other, 'Delete');
+  await press(other, 'Bin');
+  await press(other, 'Delete for good');
+  await press(other, 'Delete for good');
+  await expect(other.getByText('The bin is empty')).toBeVisible();
+  const purged = other.waitForResponse((reply) => reply.request().method() === 'DELETE' && reply.ok());
+  await other.reload();
+  await purged;
+  await page.reload();
+  await expect(page.getByText('No notebooks yet')).toBeVisible();
 });
