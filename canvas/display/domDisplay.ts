@@ -12,7 +12,8 @@ import {
 } from './display';
 import { liveBitmap, restingBitmap } from './domBitmaps';
 
-const PLACED = 'position:absolute;left:0;top:0;transform-origin:0 0;';
+// Without will-change, a scaled plane is composited afresh in full whenever any part of the page changes.
+const PLACED = 'position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform;';
 
 const LIVE_LAYERS: readonly Layer[] = ['highlight', 'top'];
 
@@ -36,7 +37,7 @@ class DomPage implements PageBox {
     root: HTMLElement,
     private readonly idPrefix: string,
   ) {
-    this.element = addChild(root, `${PLACED}will-change:transform`);
+    this.element = addChild(root, PLACED);
   }
 
   describe({ number, width, height, color }: PageLook): void {
@@ -83,7 +84,9 @@ class DomPage implements PageBox {
   }
 
   private transform(plane: HTMLElement, matrix: Matrix): void {
-    plane.style.transform = `matrix(${matrix.map((value) => (value * this.zoom).toFixed(10)).join()})`;
+    const [a, b, c, d, x, y] = matrix.map((value) => Number((value * this.zoom).toFixed(10)));
+    const onPixel = (value: number): number => Math.round(value * devicePixelRatio) / devicePixelRatio;
+    plane.style.transform = `matrix(${a},${b},${c},${d},${onPixel(x)},${onPixel(y)})`;
   }
 }
 
