@@ -3,8 +3,10 @@ import { lazy, Suspense, type ReactElement } from 'react';
 
 import { loadSkia } from '@/canvas/loadSkia';
 import { host } from '@/services/platform/host';
+import { homeWidgets } from '@/services/widgets/homeWidgets';
 
 host.prepare();
+homeWidgets.prepare();
 void preventAutoHideAsync();
 
 // On the web, Skia's modules read the loaded engine as they are imported, so the app is imported after it.

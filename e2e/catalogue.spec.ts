@@ -1,3 +1,5 @@
+import { aPdf } from '../testing/pdfs';
+
 import { control, choose, createNotebook, expect, pageReady, press, reopen, test } from './support/app';
 import { expectInk } from './support/pixels';
 import { draw, line } from './support/pointers';
@@ -49,4 +51,21 @@ test('a download can be cancelled, and an item becomes a notebook that takes a G
   await press(page, 'Place Heart');
   await expect(page.locator('[aria-modal]')).toHaveCount(0);
   await expectInk(page, [150, 200, 300, 500], { matches: (r, g, b) => r > 220 && g < 100 && b > 130 });
+});
+
+test('a failed listing can be tried again, and a PDF item becomes a notebook', async ({ page }) => {
+  const body = Buffer.from(await aPdf(2));
+  const item = { id: 'a', fileKey: 'a', title: 'Atlas', description: '', category: 'books', format: 'pdf' };
+  await page.route('**/library/a', (route) => route.fulfill({ body }));
+  await page.route('**/library', (route) =>
+    route.fulfill({ json: { items: [{ ...item, sizeBytes: body.length }] } }),
+  );
+  await page.route('**/library', (route) => route.abort(), { times: 1 });
+  await page.goto('/discover');
+  await expect(page.getByText("The server can't be reached")).toBeVisible();
+  await press(page, 'Try again');
+  await press(page, 'Download Atlas');
+  await press(page, 'Open');
+  await reopen(page);
+  await expect(page.getByText('1 of 2')).toBeVisible();
 });

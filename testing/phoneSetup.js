@@ -18,6 +18,7 @@ jest.mock('react-native-pdf', () => 'PdfView');
 // Metro gives a bundled file as a number.
 jest.mock('@embedpdf/pdfium/pdfium.wasm', () => 1);
 require('./mediaMocks');
+require('./widgetMocks');
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

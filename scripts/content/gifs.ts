@@ -28,7 +28,7 @@ export const ANIMATIONS: readonly Animation[] = [
     title: 'Tick',
     tags: ['check', 'done', 'yes', 'correct'],
     color: '#15803D',
-    covers(x, y, time) {
+    covers(x: number, y: number, time: number): boolean {
       const drawn = ((time + 0.5) % 1) * 4;
       return (
         isOnLine(x, y, [-0.6, 0.05, -0.2, 0.5], drawn) || isOnLine(x, y, [-0.2, 0.5, 0.62, -0.5], drawn - 1)
@@ -39,7 +39,7 @@ export const ANIMATIONS: readonly Animation[] = [
     title: 'Star',
     tags: ['favourite', 'favorite', 'well done', 'great'],
     color: '#F59E0B',
-    covers(x, y, time) {
+    covers(x: number, y: number, time: number): boolean {
       const sides = [0, 1, 2, 3, 4].map((side) => ((side + time) * TURN) / 5);
       return sides.filter((angle) => x * Math.sin(angle) + y * Math.cos(angle) < 0.28).length >= 4;
     },
@@ -48,7 +48,7 @@ export const ANIMATIONS: readonly Animation[] = [
     title: 'Heart',
     tags: ['love', 'like', 'thanks'],
     color: '#EC4899',
-    covers(x, y, time) {
+    covers(x: number, y: number, time: number): boolean {
       const [u, v] = [(1.45 * x) / pulse(time), (0.15 - 1.45 * y) / pulse(time)];
       return (u * u + v * v - 1) ** 3 < u * u * v ** 3;
     },

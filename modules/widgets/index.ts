@@ -1,0 +1,1 @@
+export { WidgetUpdates } from './WidgetUpdates';
