@@ -10,6 +10,7 @@ import { usePalette, useScheme } from '@/hooks/useTheme';
 import { FontsScreen } from '@/modules/fonts';
 import { Bin, NewNotebookForm } from '@/modules/library';
 import { Search } from '@/modules/search';
+import { JoinScreen, SessionResumer } from '@/modules/session';
 
 import { ContentLibraryScreen } from './screens/ContentLibraryScreen';
 import { EditorScreen } from './screens/EditorScreen';
@@ -36,6 +37,7 @@ const LINKING: LinkingOptions<Routes> = {
       },
       NewNotebook: 'new',
       Editor: 'notebook/:notebookId',
+      Join: 'join/:code?',
       Bin: 'bin',
       Fonts: 'settings/fonts',
     },
@@ -63,11 +65,13 @@ export function Navigation(): ReactElement {
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
+      <SessionResumer />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewNotebook" component={NewNotebookForm} />
         {/* A stroke that starts at the screen's edge must not swipe the Editor away. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Bin" component={Bin} />
         <Stack.Screen name="Fonts" component={FontsScreen} />
       </Stack.Navigator>

@@ -15,6 +15,7 @@ import { toolSlice } from '@/modules/notebook';
 import { pensSlice } from '@/modules/pens';
 import { plannerSlice } from '@/modules/planner';
 import { preferencesSlice } from '@/modules/preferences';
+import { sessionSlice } from '@/modules/session';
 import { shapesSlice } from '@/modules/shapes';
 import { textSlice } from '@/modules/text';
 import { lastSyncSlice, syncSlice } from '@/modules/sync';
@@ -33,6 +34,7 @@ const REMEMBERED = [
   eraserSlice,
   shapesSlice,
   exportSlice,
+  sessionSlice,
   billingSlice,
 ] as const;
 

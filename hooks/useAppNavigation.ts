@@ -13,6 +13,7 @@ export type Routes = {
   NewNotebook: undefined;
   /** With `pageId` it opens on that page, and otherwise where the notebook was left. */
   Editor: { notebookId: string; pageId?: string };
+  Join: { code?: string } | undefined;
   Bin: undefined;
   Fonts: undefined;
 };

@@ -4,6 +4,7 @@ import { AdSlot } from '@/modules/billing';
 import { OpenFileButton } from '@/modules/files';
 import { Library } from '@/modules/library';
 import { ImportPdfButton } from '@/modules/pdf';
+import { JoinButton } from '@/modules/session';
 
 export function LibraryScreen(): ReactElement {
   return (
@@ -13,6 +14,7 @@ export function LibraryScreen(): ReactElement {
         <>
           <ImportPdfButton />
           <OpenFileButton />
+          <JoinButton />
         </>
       }
     />

@@ -25,7 +25,7 @@ const partsOf = (edit: Edit): Map<string, Edit> =>
     ...(edit.putPages ?? []).map((page) => [page.id, { putPages: [page] }] as const),
   ]);
 
-const joined = (parts: readonly Edit[]): Edit => ({
+export const joined = (parts: readonly Edit[]): Edit => ({
   put: parts.flatMap((part) => part.put ?? []),
   delete: parts.flatMap((part) => part.delete ?? []),
   putPages: parts.flatMap((part) => part.putPages ?? []),

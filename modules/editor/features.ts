@@ -12,6 +12,7 @@ import { pdfFeature } from '@/modules/pdf';
 import { pensFeature } from '@/modules/pens';
 import { searchFeature } from '@/modules/search';
 import { rulerFeature } from '@/modules/ruler';
+import { sessionFeature } from '@/modules/session';
 import { shapesFeature } from '@/modules/shapes';
 import { saveStickerAction, stickersFeature } from '@/modules/stickers';
 import { textFeature } from '@/modules/text';
@@ -42,6 +43,7 @@ export const FEATURES: readonly EditorFeature[] = [
   readFeature,
   pagesFeature,
   syncFeature,
+  sessionFeature,
   comfortFeature,
   pdfFeature,
   exportFeature,

@@ -1,4 +1,5 @@
 export { AddFilesButton } from './AddFilesButton';
+export { attachmentsOf } from './attachments';
 export { OpenFileButton } from './OpenFileButton';
 export { openNotebookFile } from './openNotebookFile';
 export { reportAddFailure } from './reportAddFailure';
