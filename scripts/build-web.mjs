@@ -76,11 +76,17 @@ const writeOfflineCache = () =>
     dontCacheBustURLsMatching: /[0-9a-f]{32}\./,
     runtimeCaching: [{ urlPattern: /\.ttf$/, handler: 'CacheFirst' }],
     navigateFallback: 'index.html',
-    navigateFallbackDenylist: [/\.json$/, /^\/health/],
+    navigateFallbackDenylist: [/\.(json|txt)$/, /^\/health/],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
+
+/** PDFium's licence must go with every copy of it. */
+function copyLicences() {
+  const pdfium = 'node_modules/@embedpdf/pdfium/LICENSE.pdfium';
+  writeFileSync(`${OUTPUT}/LICENSE.pdfium.txt`, readFileSync(pdfium));
+}
 
 async function compress(path) {
   const params = { [constants.BROTLI_PARAM_QUALITY]: 4 };
@@ -91,6 +97,7 @@ const sources = fingerprint();
 if (!existsSync(`${OUTPUT}/sw.js`) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.error('Building the web app. The first build takes a few minutes.');
   exportApp();
+  copyLicences();
   await writeOfflineCache();
   await Promise.all(
     filesIn(OUTPUT)
