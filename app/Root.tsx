@@ -10,6 +10,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { NoticeBar } from '@/components/NoticeBar';
 import { PdfHostView } from '@/services/pdf/connection';
 import { EntitlementRefresh } from '@/modules/billing';
+import { LanguageFollower } from '@/modules/preferences';
 import { SearchIndexing } from '@/modules/search';
 import { BackgroundSync } from '@/modules/sync';
 
@@ -24,6 +25,7 @@ export function Root(): ReactElement {
       <SafeAreaProvider>
         <Provider store={store}>
           <PersistGate persistor={persistor}>
+            <LanguageFollower />
             <Themed>
               <StorageGate>
                 <Navigation />

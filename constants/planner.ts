@@ -1,3 +1,5 @@
+import type { Language } from './languages';
+
 /** The days that a template may be dated to. */
 export const PLANNER_DAYS = { first: '1900-01-01', last: '2999-12-31' } as const;
 
@@ -55,7 +57,7 @@ export const TEMPLATE_WORDS = {
     grateful: '感謝していること',
     list: 'リスト',
   },
-} satisfies Record<string, TemplateWords>;
+} satisfies Record<Language, TemplateWords>;
 
 /** What templates add to each paper's tones. */
 export const TEMPLATE_TONES = {

@@ -3,11 +3,11 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import * as en from '@/locales/en';
+import { RESOURCES } from '@/locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof RESOURCES.en;
   }
 }
 
@@ -16,7 +16,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: { ...en } } },
+  resources: RESOURCES,
   initAsync: false,
   // React already treats the result as text, and a title must never be read as a template.
   interpolation: { escapeValue: false, skipOnVariables: true },

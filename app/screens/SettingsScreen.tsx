@@ -8,7 +8,7 @@ import { ComfortPanel } from '@/modules/comfort';
 import { ExportDefaultsPanel } from '@/modules/export';
 import { FontsPanel } from '@/modules/fonts';
 import { WeekStartPanel } from '@/modules/planner';
-import { AppearancePanel } from '@/modules/preferences';
+import { AppearancePanel, LanguagePanel } from '@/modules/preferences';
 import { SyncPanel } from '@/modules/sync';
 
 export function SettingsScreen(): ReactElement {
@@ -19,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <SyncPanel />
       <SubscriptionPanel />
       <AppearancePanel />
+      <LanguagePanel />
       <WeekStartPanel />
       <FontsPanel />
       <ComfortPanel />

@@ -12,6 +12,9 @@ export const host: Host = {
     if (!__DEV__) addEventListener('online', registerOfflineCache);
     if (!__DEV__) registerOfflineCache();
   },
+  declareLanguage(tag) {
+    document.documentElement.lang = tag;
+  },
   claimStorage: (onBusy, beforeLeaving) =>
     new Promise((resolve, reject) => {
       if (!isSecureContext)
