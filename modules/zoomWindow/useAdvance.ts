@@ -13,7 +13,8 @@ export function useAdvance({ document, input, camera }: Stage, zoomWindow: ZoomW
     let inkEnd = -Infinity;
     let pause: ReturnType<typeof setTimeout> | undefined;
     const subscriptions = [
-      document.changes.subscribe(({ objects }) => {
+      document.changes.subscribe(({ origin, objects }) => {
+        if (origin === 'remote') return;
         const isNewInk = input.isWriting.get() && objects.every(({ before }) => !before);
         const ends = objects.map(({ after }) => (after ? boundsOf(after).maxX : -Infinity));
         inkEnd = isNewInk ? Math.max(inkEnd, ...ends) : -Infinity;
