@@ -12,6 +12,7 @@ import { PdfHostView } from '@/services/pdf/connection';
 import { EntitlementRefresh } from '@/modules/billing';
 import { LanguageFollower } from '@/modules/preferences';
 import { SearchIndexing } from '@/modules/search';
+import { WidgetUpdates } from '@/modules/widgets';
 import { BackgroundSync } from '@/modules/sync';
 
 import { Navigation } from './Navigation';
@@ -32,6 +33,7 @@ export function Root(): ReactElement {
                 <BackgroundSync />
                 <SearchIndexing />
                 <EntitlementRefresh />
+                <WidgetUpdates />
                 <NoticeBar />
                 <PdfHostView />
               </StorageGate>

@@ -50,6 +50,8 @@ test('every screen, tool and sheet renders', async () => {
   await press('Bin');
   expect(await screen.findByText('The bin is empty', {}, PATIENT)).toBeTruthy();
   await press('Back');
+  await press('Content library', 'tab');
+  expect(await find('button', 'Try again')).toBeTruthy();
   await press('Settings', 'tab');
   await press('Fonts');
   expect(await find('button', 'Import font')).toBeTruthy();
