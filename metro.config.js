@@ -3,4 +3,16 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// Expo writes a 'use dom' file's absolute path into its output, but every checkout on a machine shares one
+// cache, keyed by relative path. A hit would send the build to another checkout's copy of the file.
+const isTiedToCheckout = (cached) => cached?.output?.some(({ data }) => data.expoDomComponentReference);
+config.cacheStores = config.cacheStores.map((store) => ({
+  async get(key) {
+    const cached = await store.get(key);
+    return isTiedToCheckout(cached) ? null : cached;
+  },
+  set: (key, value) => store.set(key, value),
+  clear: () => store.clear(),
+}));
+
 module.exports = config;
