@@ -50,6 +50,8 @@ export function StickersSheet({ onClose }: Closable): ReactElement {
     const action = { label: t('common.undo'), onPress: () => void saveSticker(sticker).catch(report) };
     removeSticker(sticker).then(() => notify({ message: t('stickers.deleted'), action }), report);
   };
+  // In place of this sheet, not over it: iOS leaves the lower of two sheets up when both close at once.
+  if (findsGif) return <GifSheet onPlaced={onClose} onClose={() => setFindsGif(false)} />;
   return (
     <Sheet tall title={t('stickers.title')} onClose={onClose}>
       <AddFilesButton
@@ -59,7 +61,6 @@ export function StickersSheet({ onClose }: Closable): ReactElement {
         add={addStickerFromFile}
       />
       <Button glyph="search" label={t('gifs.open')} onPress={() => setFindsGif(true)} />
-      {findsGif && <GifSheet onPlaced={onClose} onClose={() => setFindsGif(false)} />}
       {stickers?.length === 0 && (
         <BlankSlate glyph="smile" title={t('stickers.empty')} hint={t('stickers.emptyHint')} />
       )}
