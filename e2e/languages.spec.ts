@@ -41,7 +41,7 @@ test('the language switches at once, reaches dates and plurals, and is remembere
 });
 
 for (const [locale, tag, heading] of [
-  ['fr-CA', 'fr', 'Bibliothèque'],
+  ['fr-CA', 'fr', 'Carnets'],
   ['pt-BR', 'en', 'Library'],
 ]) {
   test.describe(locale, () => {

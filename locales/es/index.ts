@@ -24,6 +24,7 @@ export { default as pens } from './pens.json';
 export { default as planner } from './planner.json';
 export { default as ruler } from './ruler.json';
 export { default as search } from './search.json';
+export { default as session } from './session.json';
 export { default as settings } from './settings.json';
 export { default as shapes } from './shapes.json';
 export { default as stickers } from './stickers.json';
