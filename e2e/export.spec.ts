@@ -103,7 +103,7 @@ test('a range is checked and exported, a long export can be cancelled, and Setti
 
   await page.goto('/settings');
   await page.getByRole('switch', { name: /^Include the paper/ }).click();
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await press(page, 'Library', 'tab');
   await createNotebook(page, 'Squares', ['Grid', 'A4']);
   await press(page, 'Export');
   await expect(control(page, 'switch', /^Include the paper/)).not.toBeChecked();

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,8 @@ export function Search(): ReactElement {
   const [asked, setAsked] = useState({ query: '', limit: RESULTS_A_BATCH });
   const { query, results, hasMore, failure } = useSearch(asked.query, asked.limit);
   const unsearchable = useUnsearchablePdfs();
+  const list = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => list.current?.scrollToTop(), [query]);
   const isIndexing = useWatched(indexer.isBusy);
 
   const open = ({ notebookId, page }: SearchResult): void => {
@@ -70,8 +72,7 @@ export function Search(): ReactElement {
         onChangeText={(next) => setAsked({ query: next, limit: RESULTS_A_BATCH })}
       />
       <FlashList
-        // A new query starts at the top.
-        key={query}
+        ref={list}
         data={results}
         keyExtractor={({ notebookId, page }) => `${notebookId}/${page?.id}`}
         renderItem={({ item }) => <ResultCard result={item} onOpen={() => open(item)} />}
