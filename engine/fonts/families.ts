@@ -1,6 +1,13 @@
 import type { Font } from '../model/font';
 import type { Id } from '../model/ids';
-import type { FaceDetails } from './parseFont';
+
+export interface FaceDetails {
+  readonly family: string;
+  readonly faceIndex: number;
+  readonly styleName: string;
+  readonly weight: number;
+  readonly italic: boolean;
+}
 
 export interface ImportedFace extends Font, FaceDetails {
   /** Hidden from the user, and kept only while some text uses its family. */

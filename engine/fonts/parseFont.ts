@@ -1,22 +1,8 @@
-import type { Font as ParsedFont } from 'fontkit';
+// fontkit is large, so the app imports this file only when it has a font to read.
+import { create, type Font as ParsedFont } from 'fontkit';
 
-export const FONT_BYTES_MAX = 64 * 1024 * 1024;
-
-export type FontProblem = 'notAFont' | 'webFont' | 'damaged' | 'tooLarge';
-
-export class FontRefusal extends Error {
-  constructor(readonly problem: FontProblem) {
-    super(problem);
-  }
-}
-
-export interface FaceDetails {
-  readonly family: string;
-  readonly faceIndex: number;
-  readonly styleName: string;
-  readonly weight: number;
-  readonly italic: boolean;
-}
+import type { FaceDetails } from './families';
+import { FontRefusal } from './FontRefusal';
 
 /** What fontkit has but does not declare. */
 interface Face extends ParsedFont {
@@ -32,13 +18,6 @@ const SIGNATURES: Record<string, 'font' | 'webFont' | undefined> = {
   wOFF: 'webFont',
   wOF2: 'webFont',
 };
-
-/** The faces in a font file. The parser is large, and is loaded when it is first needed. */
-export async function parseFaces(bytes: Uint8Array): Promise<ParsedFont[]> {
-  const { create } = await import('fontkit');
-  const parsed = create(bytes as Buffer);
-  return 'fonts' in parsed ? parsed.fonts : [parsed];
-}
 
 function describe(face: Face, faceIndex: number, fileBytes: number): FaceDetails {
   const whole = Object.values(face.directory.tables).every(
@@ -65,11 +44,12 @@ function describe(face: Face, faceIndex: number, fileBytes: number): FaceDetails
 }
 
 /** Goes by the content alone. Throws a `FontRefusal` for anything but a whole TrueType or OpenType font or collection. */
-export async function describeFont(bytes: Uint8Array): Promise<FaceDetails[]> {
+export function describeFont(bytes: Uint8Array): FaceDetails[] {
   const format = SIGNATURES[String.fromCharCode(...bytes.subarray(0, 4))];
   if (format !== 'font') throw new FontRefusal(format ?? 'notAFont');
   try {
-    const faces = (await parseFaces(bytes)) as Face[];
+    const parsed = create(bytes as Buffer);
+    const faces = ('fonts' in parsed ? parsed.fonts : [parsed]) as Face[];
     if (!faces.length) throw new FontRefusal('damaged');
     return faces.map((face, index) => describe(face, index, bytes.length));
   } catch {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { messageOf, notify } from '@/components/notices';
-import { FontRefusal } from '@/engine/fonts/parseFont';
+import { FontRefusal } from '@/engine/fonts/FontRefusal';
 import { pickFiles } from '@/services/files/pickFiles';
 
 import { importFont } from './importFont';

@@ -1,6 +1,6 @@
 import { makeTypeface } from '@/canvas/fonts/typefaces';
 import { standaloneFace } from '@/engine/fonts/collection';
-import { describeFont, FONT_BYTES_MAX, FontRefusal } from '@/engine/fonts/parseFont';
+import { FONT_BYTES_MAX, FontRefusal } from '@/engine/fonts/FontRefusal';
 import type { IncomingFile } from '@/services/files/types';
 import { storeAsset } from '@/services/storage/assets';
 import { adoptFonts } from '@/services/storage/fonts';
@@ -15,7 +15,8 @@ function canDraw(bytes: Uint8Array, faceIndex: number): boolean {
 export async function importFont(file: IncomingFile): Promise<void> {
   if (file.size > FONT_BYTES_MAX) throw new FontRefusal('tooLarge');
   const bytes = await file.bytes();
-  const faces = await describeFont(bytes);
+  const { describeFont } = await import('@/engine/fonts/parseFont');
+  const faces = describeFont(bytes);
   if (!faces.every(({ faceIndex }) => canDraw(bytes, faceIndex))) throw new FontRefusal('damaged');
   const asset = await storeAsset(file.chunks, {
     kind: 'font',

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 
 import { Watched } from '@/engine/events';
 import { faceIdOf, freeFamilyName, type ImportedFace } from '@/engine/fonts/families';
-import { describeFont } from '@/engine/fonts/parseFont';
 import type { Font } from '@/engine/model/font';
 import type { Id } from '@/engine/model/ids';
 
@@ -39,7 +38,8 @@ export const adoptFonts = (fonts: readonly Font[]): Promise<Map<Id, Id>> =>
   oneAtATime(async () => {
     const faces: ImportedFace[] = [];
     for (const { assetId, faceIndex, family } of fonts) {
-      const details = (await describeFont(await readAssetBytes(assetId)))[faceIndex];
+      const { describeFont } = await import('@/engine/fonts/parseFont');
+      const details = describeFont(await readAssetBytes(assetId))[faceIndex];
       if (!details) throw new Error(`${family} has no face ${faceIndex}`);
       faces.push({ ...details, family, assetId, id: faceIdOf(assetId, faceIndex), removed: false });
     }

@@ -15,8 +15,8 @@ const face = (weight, italic, family = 'Lora') => ({
   styleName: `${weight} ${italic}`,
 });
 
-test('family, weight and slant are read from the font', async () => {
-  expect(await describeFont(lora)).toMatchObject([{ family: 'Lora', weight: 700, italic: true }]);
+test('family, weight and slant are read from the font', () => {
+  expect(describeFont(lora)).toMatchObject([{ family: 'Lora', weight: 700, italic: true }]);
 });
 
 test.each([
@@ -25,8 +25,8 @@ test.each([
   ['webFont', Buffer.from('wOF2 and more')],
   ['damaged', lora.subarray(0, lora.length - 5000)],
   ['damaged', lora.subarray(0, 30)],
-])('a bad file is refused as %s', async (problem, bytes) => {
-  await expect(describeFont(bytes)).rejects.toMatchObject({ problem });
+])('a bad file is refused as %s', (problem, bytes) => {
+  expect(() => describeFont(bytes)).toThrow(problem);
 });
 
 test('bold and italic are synthesised only where the face is missing', () => {
@@ -44,13 +44,11 @@ test('a new face joins its family, unless another font has its place there', () 
   );
 });
 
-(SHARED_DATA ? test : test.skip)('each face of a collection stands alone as the same face', async () => {
+(SHARED_DATA ? test : test.skip)('each face of a collection stands alone as the same face', () => {
   const bytes = readFileSync(join(SHARED_DATA, 'fonts/NotoSans.ttc'));
-  const faces = await describeFont(bytes);
+  const faces = describeFont(bytes);
   expect(faces).toHaveLength(4);
   for (const details of faces) {
-    expect(await describeFont(standaloneFace(bytes, details.faceIndex))).toEqual([
-      { ...details, faceIndex: 0 },
-    ]);
+    expect(describeFont(standaloneFace(bytes, details.faceIndex))).toEqual([{ ...details, faceIndex: 0 }]);
   }
 });
