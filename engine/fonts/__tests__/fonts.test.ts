@@ -7,6 +7,9 @@ import { standaloneFace } from '../collection';
 import { chooseFace, freeFamilyName } from '../families';
 import { describeFont } from '../parseFont';
 
+// fontkit finds its data through import.meta, which only Node's own loader gives it.
+jest.mock('fontkit', () => process.getBuiltinModule('module').createRequire(`${process.cwd()}/`)('fontkit'));
+
 const lora = readFileSync(require.resolve('@expo-google-fonts/lora/700Bold_Italic/Lora_700Bold_Italic.ttf'));
 const face = (weight, italic, family = 'Lora') => ({
   family,
