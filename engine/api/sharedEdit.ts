@@ -5,7 +5,7 @@ import { COORDINATE_MAX } from '@/constants/limits';
 import { PAPER_TONES } from '@/constants/paper';
 
 import type { Edit } from '../document/change';
-import { PAPERS, type Page, type PaperColor } from '../model/page';
+import { PAPERS, type PaperColor } from '../model/page';
 import { objectFromJson, objectToJson } from '../objects/json';
 import { templateFields } from '../planner/templateFields';
 import { idSchema } from './fields';
