@@ -5,6 +5,7 @@ import { wordsOf } from '@/engine/search/searchable';
 import { termRanges } from '@/engine/search/terms';
 
 import { query, type Database } from './database';
+import { notebookStored } from './notebooks';
 import { pagesWithTerms } from './searchTerms';
 
 interface ListedNotebook {
@@ -37,6 +38,21 @@ const listedNotebooks = (database: Database): Promise<ListedNotebook[]> =>
     [],
   );
 
+/** Each notebook's page keys in order. Reading them is most of a search's work, and they seldom change between keys. */
+const pageOrders = new Map<Id, number[]>();
+notebookStored.subscribe((id) => pageOrders.delete(id));
+
+async function readPageOrders(database: Database, notebookIds: readonly Id[]): Promise<void> {
+  if (!notebookIds.length) return;
+  const rows = await database.getAllAsync<{ id: Id; keys: string }>(
+    `SELECT value AS id, (SELECT json_group_array(key) FROM (
+       SELECT key FROM pages WHERE notebook_id = value AND deleted_at IS NULL ORDER BY body ->> 'order', pages.id
+     )) AS keys FROM json_each(?)`,
+    [JSON.stringify(notebookIds)],
+  );
+  for (const { id, keys } of rows) pageOrders.set(id, JSON.parse(keys) as number[]);
+}
+
 /** Those of `keys` that are pages of these notebooks and not in the bin, in order. */
 async function placed(
   database: Database,
@@ -44,19 +60,17 @@ async function placed(
   keys: readonly number[],
 ): Promise<PageHit[]> {
   if (!keys.length) return [];
-  const rows = await database.getAllAsync<{ keys: string }>(
-    `SELECT (SELECT json_group_array(key) FROM (
-       SELECT key FROM pages WHERE notebook_id = value AND deleted_at IS NULL ORDER BY body ->> 'order', pages.id
-     )) AS keys FROM json_each(?)`,
-    [JSON.stringify(notebooks.map(({ notebookId }) => notebookId))],
+  await readPageOrders(
+    database,
+    notebooks.map(({ notebookId }) => notebookId).filter((id) => !pageOrders.has(id)),
   );
   const wanted = new Set(keys);
   const hits: PageHit[] = [];
-  rows.forEach((row, at) => {
-    (JSON.parse(row.keys) as number[]).forEach((key, index) => {
-      if (wanted.has(key)) hits.push({ key, notebook: notebooks[at], number: index + 1 });
+  for (const notebook of notebooks) {
+    pageOrders.get(notebook.notebookId)?.forEach((key, index) => {
+      if (wanted.has(key)) hits.push({ key, notebook, number: index + 1 });
     });
-  });
+  }
   return hits;
 }
 
