@@ -9,6 +9,8 @@ import { schedulePaint, type Steps } from '../paint/scheduler';
 export interface TileOwner {
   readonly plane: Plane;
   readonly scale: number;
+  /** How long changes gather before they are painted, for a plane that is seldom in sight. */
+  readonly gatherMs?: number;
   /** What a part of the page shows in this plane, or nothing if it is empty there. */
   drawingsIn(rect: Rect): Drawings | undefined;
   priorityOf(tile: Tile): number;
@@ -74,6 +76,8 @@ export class Tile {
   }
 
   private *catchUp(): Steps {
+    const { gatherMs } = this.owner;
+    if (gatherMs && !this.isBlank) yield new Promise((resolve) => setTimeout(resolve, gatherMs));
     try {
       while (this.dirty || this.additions.length) {
         // Additions go first: a repaint that starts later includes them, and must not be painted over again.

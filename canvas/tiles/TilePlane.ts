@@ -17,6 +17,7 @@ export interface TileSource {
   readonly bounds: Rect;
   /** Orders this plane's tiles among others at the same place. */
   readonly priority: number;
+  readonly gatherMs?: number;
   drawingsIn(rect: Rect): Drawings | undefined;
   onPainted(): void;
 }
@@ -35,6 +36,10 @@ export class TilePlane implements TileOwner {
     this.limits = pixelsCovering(source.bounds, scale, 0);
     this.view = this.limits;
     plane.place(scaling(1 / scale, 1 / scale));
+  }
+
+  get gatherMs(): number | undefined {
+    return this.source.gatherMs;
   }
 
   /** Whether every tile in view shows the page as it is now. */

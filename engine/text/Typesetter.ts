@@ -15,6 +15,8 @@ import type { TextFlow } from './textOp';
 
 /** A long paragraph is wrapped this many units at a time, so that a key reshapes only the part around it. */
 const PASSAGE_LENGTH = 500;
+/** As a share of the size: less than the letters of any ordinary text average. */
+const NARROW_LETTER = 0.2;
 const CACHED_UNITS = 300_000;
 
 type Loads = Promise<unknown>[];
@@ -117,7 +119,10 @@ export class Typesetter {
   private rowsOf(paragraph: Passage, width: number, loads: Loads): Row[] {
     const { text, spans, rtl } = paragraph;
     // One row does not depend on the width, which changes with each key while a box grows.
-    const unwrapped = text.length <= PASSAGE_LENGTH ? this.wrap(paragraph, Infinity, loads) : undefined;
+    const mayFit =
+      spans.reduce((sum, { length, format }) => sum + length * format.size * NARROW_LETTER, 0) <= width;
+    const unwrapped =
+      mayFit && text.length <= PASSAGE_LENGTH ? this.wrap(paragraph, Infinity, loads) : undefined;
     if (unwrapped && unwrapped[0].width <= width) return unwrapped;
 
     const rows: Row[] = [];
