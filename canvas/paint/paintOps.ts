@@ -24,7 +24,7 @@ const groupPainter: OpPainter<GroupOp> = {
   },
 };
 
-const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
+const PAINTERS: { [Op in DrawOp as Op['type']]: OpPainter<Op> } = {
   fill: pathPainter,
   line: pathPainter,
   image: imagePainter,
@@ -33,18 +33,17 @@ const PAINTERS: { [Op in DrawOp as Op['type']]?: OpPainter<Op> } = {
   group: groupPainter,
 };
 
-const painterOf = (op: DrawOp): OpPainter<DrawOp> | undefined =>
-  PAINTERS[op.type] as OpPainter<DrawOp> | undefined;
+const painterOf = (op: DrawOp): OpPainter<DrawOp> => PAINTERS[op.type] as OpPainter<DrawOp>;
 
 export function paintOps(ops: readonly DrawOp[], target: PaintTarget): void {
-  for (const op of ops) painterOf(op)?.draw(op, target);
+  for (const op of ops) painterOf(op).draw(op, target);
 }
 
 /** A promise, which never rejects, while something that the ops need is loading. */
 export function missingFor(ops: readonly DrawOp[], target: PaintTarget): Promise<unknown> | undefined {
   let loads: Promise<unknown>[] | undefined;
   for (const op of ops) {
-    const loading = painterOf(op)?.missing?.(op, target);
+    const loading = painterOf(op).missing?.(op, target);
     if (loading) (loads ??= []).push(loading);
   }
   return loads && Promise.allSettled(loads);
