@@ -7,6 +7,8 @@ export const MEGABYTE = 1024 * 1024;
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const ACCESS_TOKEN_MS = 15 * MINUTE;
 export const REFRESH_TOKEN_MS = 60 * DAY;
+/** Chromium writes a new cookie to disk up to 30 s later. */
+export const COOKIE_SETTLING_MS = 5 * MINUTE;
 
 export const RATE_WINDOW_MS = MINUTE;
 export const JSON_BODY_BYTES = 256 * 1024;

@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { COOKIE_SETTLING_MS } from '@/constants/serverLimits';
 import { aNotebookFile, PASSWORD } from '@/testing/server';
 
 import { aCaller, aFolder, anAsset, aServer, aSession, aUser, joined } from './support';
@@ -36,6 +37,8 @@ test('a refresh token works once, except to repeat the same attempt', async (t) 
   assert.equal(await aCaller(url, accessToken).status('GET /me'), 401);
 });
 
+const cookieOf = (response) => ({ cookie: response.headers.get('set-cookie').split(';')[0] });
+
 test('a browser gets its refresh token only as an HttpOnly cookie, until it signs out', async (t) => {
   const { url } = await aServer(t);
   const { send, status } = aCaller(url);
@@ -45,12 +48,35 @@ test('a browser gets its refresh token only as an HttpOnly cookie, until it sign
     refreshIn: 'cookie',
   });
   assert.match(first.headers.get('set-cookie'), /HttpOnly; SameSite=Strict/);
-  const cookieOf = (response) => ({ cookie: response.headers.get('set-cookie').split(';')[0] });
   const second = await send('POST /auth/refresh', {}, cookieOf(first));
   const tokens = await second.json();
   assert.deepEqual(Object.keys(tokens), ['accessToken']);
   assert.equal(await aCaller(url, tokens.accessToken).status('POST /auth/logout'), 204);
   assert.equal(await status('POST /auth/refresh', {}, cookieOf(second)), 401);
+});
+
+test('a browser that crashed before writing its cookie stays signed in, and an older copy signs it out', async (t) => {
+  const { url, context } = await aServer(t);
+  const { send, status } = aCaller(url);
+  const refreshed = async (cookie) => cookieOf(await send('POST /auth/refresh', {}, cookie));
+  const settle = () =>
+    context.db
+      .updateTable('logins')
+      .set((eb) => ({ expiresAt: eb('expiresAt', '-', COOKIE_SETTLING_MS) }))
+      .execute();
+  const onDisk = cookieOf(
+    await send('POST /auth/register', { email: 'a@b.c', password: PASSWORD, refreshIn: 'cookie' }),
+  );
+  await settle();
+  const lost = await refreshed(onDisk);
+  assert.notDeepEqual(lost, onDisk);
+  assert.deepEqual(await refreshed(lost), lost);
+
+  const afterCrash = await refreshed(onDisk);
+  await settle();
+  const latest = await refreshed(afterCrash);
+  assert.equal(await status('POST /auth/refresh', {}, onDisk), 401);
+  assert.equal(await status('POST /auth/refresh', {}, latest), 401);
 });
 
 test('deleting an account removes its files and ends its sessions', async (t) => {

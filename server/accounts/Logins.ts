@@ -2,7 +2,7 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import type { JWT } from '@fastify/jwt';
 
-import { ACCESS_TOKEN_MS, REFRESH_TOKEN_MS } from '@/constants/serverLimits';
+import { ACCESS_TOKEN_MS, COOKIE_SETTLING_MS, REFRESH_TOKEN_MS } from '@/constants/serverLimits';
 import type { Tokens } from '@/engine/api/accounts';
 import { idSchema } from '@/engine/api/fields';
 
@@ -21,6 +21,9 @@ const newSecret = (): string => randomBytes(32).toString('base64url');
 export function signedOut(): never {
   throw new Refusal('unauthorized', 'Sign in to continue.');
 }
+
+const loginIdOf = (refreshToken: string): string =>
+  idSchema.safeParse(refreshToken.split('.')[0]).data ?? signedOut();
 
 /** The key that signs access tokens, made by whichever instance starts first. */
 export async function signingSecret(db: Database): Promise<string> {
@@ -52,7 +55,7 @@ export class Logins {
   }
 
   async rotate(token: string, attemptId: string = randomUUID()): Promise<Required<Tokens>> {
-    const id = idSchema.safeParse(token.split('.')[0]).data ?? signedOut();
+    const id = loginIdOf(token);
     const refreshToken = `${id}.${newSecret()}`;
     const retryHash = digest(`${token} ${attemptId}`);
     const login = await this.db
@@ -67,6 +70,23 @@ export class Logins {
     // A token that comes a second time has been copied, and either holder may be the thief.
     await this.end(id);
     return signedOut();
+  }
+
+  /**
+   * A browser writes cookies to disk late, so after a crash it sends an older one. A cookie is therefore not replaced
+   * until it has surely been written, and until then the one before it counts as a repeated attempt.
+   */
+  async renewCookie(token: string): Promise<Required<Tokens>> {
+    const id = loginIdOf(token);
+    const settling = await this.db
+      .selectFrom('logins')
+      .select('userId')
+      .where('id', '=', id)
+      .where('tokenHash', '=', digest(token))
+      .where('expiresAt', '>', Date.now() + REFRESH_TOKEN_MS - COOKIE_SETTLING_MS)
+      .executeTakeFirst();
+    if (!settling) return this.rotate(token, 'cookie');
+    return { accessToken: this.accessToken(settling.userId, id), refreshToken: token };
   }
 
   async end(loginId: string): Promise<void> {

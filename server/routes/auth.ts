@@ -70,12 +70,9 @@ export function authRoutes(api: Api, { db, settings }: Context, logins: Logins):
     '/auth/refresh',
     { schema: { summary: 'Trade a refresh token for new tokens', body: refreshSchema, response } },
     async ({ body, cookies }, reply) => {
-      const token = body.refreshToken ?? cookies[REFRESH_COOKIE.name] ?? signedOut();
-      return handOver(
-        reply,
-        await logins.rotate(token, body.attemptId),
-        body.refreshToken ? 'body' : 'cookie',
-      );
+      const { refreshToken, attemptId } = body;
+      if (refreshToken) return handOver(reply, await logins.rotate(refreshToken, attemptId), 'body');
+      return handOver(reply, await logins.renewCookie(cookies[REFRESH_COOKIE.name] ?? signedOut()), 'cookie');
     },
   );
 }
