@@ -1,4 +1,6 @@
 import { Watched } from '@/engine/events';
+import { i18n } from '@/services/i18n';
+import { isStorageFull } from '@/services/storage/isStorageFull';
 
 export interface Notice {
   readonly message: string;
@@ -12,4 +14,7 @@ export const currentNotice = new Watched<Notice | undefined>(undefined);
 /** Shows a bar at the bottom of the screen, in place of any that is there. */
 export const notify = (notice: Notice): void => currentNotice.set(notice);
 
-export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+export function messageOf(error: unknown): string {
+  if (isStorageFull(error)) return i18n.t('common.storageFull');
+  return error instanceof Error ? error.message : String(error);
+}
