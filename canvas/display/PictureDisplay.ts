@@ -1,4 +1,4 @@
-import { createPicture, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
 
 import { IDENTITY, type Matrix } from '@/engine/geometry/matrix';
@@ -65,6 +65,8 @@ function drawPage(canvas: SkCanvas, { planes, look, pose }: PageState, floating:
 /** Records the pages as one picture of immutable images, which the UI thread can draw while painting goes on. */
 export class PictureDisplay implements Display {
   private readonly pages = new Set<PageState>();
+  /** Kept, since Skia reports each new recorder to the garbage collector as 1 MB, and each pen sample needs one. */
+  private readonly recorder = Skia.PictureRecorder();
   private recordingDue = false;
 
   constructor(private readonly present: (picture: SkPicture) => void) {}
@@ -113,12 +115,9 @@ export class PictureDisplay implements Display {
     this.recordingDue = true;
     queueMicrotask(() => {
       this.recordingDue = false;
-      this.present(
-        createPicture((canvas) => {
-          for (const floating of [false, true])
-            this.pages.forEach((page) => drawPage(canvas, page, floating));
-        }),
-      );
+      const canvas = this.recorder.beginRecording();
+      for (const floating of [false, true]) this.pages.forEach((page) => drawPage(canvas, page, floating));
+      this.present(this.recorder.finishRecordingAsPicture());
     });
   }
 }
