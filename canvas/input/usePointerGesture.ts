@@ -18,6 +18,8 @@ interface Stylus {
 
 /** iOS reports a touch before its pressure, and a pen that is just landing presses lightly. */
 const LANDING: Stylus = { pressure: 0.1, altitudeAngle: Math.PI / 2 };
+/** A pen that is taken for a finger comes with no pressure, and its ink then follows its speed. */
+const UNFELT: Stylus = { ...LANDING, pressure: 0 };
 const HOVER_ID = -1;
 const TOOLS: Partial<Record<PointerType, TouchReport['tool']>> = {
   [PointerType.TOUCH]: 'touch',
@@ -29,21 +31,23 @@ function reportOf(
   phase: TouchReport['phase'],
   { id, x, y }: { id: number; x: number; y: number },
   type: PointerType,
-  stylus: Stylus,
+  felt?: Stylus,
 ): TouchReport {
   'worklet';
+  const tool = TOOLS[type] ?? 'other';
+  const stylus = felt ?? (tool === 'pen' ? LANDING : UNFELT);
   const tilt = 90 - (stylus.altitudeAngle * 180) / Math.PI;
   // iOS divides by the greatest force, which gives NaN for a stylus that senses none.
   const pressure = Math.min(1, stylus.pressure || 0);
   // The events carry no time, so each is stamped here on the UI thread, before any wait for the JS thread.
   const sample = { x, y, pressure, tilt, time: performance.now(), constrained: false };
-  return { phase, id, tool: TOOLS[type] ?? 'other', sample };
+  return { phase, id, tool, sample };
 }
 
 /** Forwards every touch on a phone to the JS thread. */
 export function usePointerGesture(sink: PointerSink): ComposedGesture {
   // Touch events tell the pointers apart, but only the pan's own events carry pressure and tilt.
-  const stylus = useSharedValue(LANDING);
+  const stylus = useSharedValue<Stylus | undefined>(undefined);
 
   return useMemo(() => {
     const { report } = new TouchRelay(sink);
@@ -58,18 +62,18 @@ export function usePointerGesture(sink: PointerSink): ComposedGesture {
     };
     const feel = ({ stylusData }: { stylusData?: Stylus }): void => {
       'worklet';
-      stylus.set(stylusData ?? LANDING);
+      stylus.set(stylusData);
     };
     const hoverAt = ({ x, y, pointerType }: { x: number; y: number; pointerType: PointerType }): void => {
       'worklet';
-      scheduleOnRN(report, reportOf('hover', { id: HOVER_ID, x, y }, pointerType, LANDING));
+      scheduleOnRN(report, reportOf('hover', { id: HOVER_ID, x, y }, pointerType));
     };
 
     const touches = Gesture.Pan()
       .minDistance(0)
       .onBegin(feel)
       .onUpdate(feel)
-      .onFinalize(() => stylus.set(LANDING))
+      .onFinalize(() => stylus.set(undefined))
       .onTouchesDown((event) => forward('down', event))
       .onTouchesMove((event) => forward('move', event))
       .onTouchesUp((event) => forward('up', event))

@@ -141,8 +141,10 @@ describe('on a phone', () => {
     const { report } = new TouchRelay({
       down: ({ device, intent }) => contacts.push(`${device} ${intent}`),
       up() {},
+      hover() {},
     });
-    for (const [phase, id, tool] of reports) report({ phase, id, tool, sample: aSample(0, 0) });
+    for (const [phase, id, tool, x = 0, time = 0] of reports)
+      report({ phase, id, tool, sample: aSample(x, 0, { time }) });
     return contacts;
   };
 
@@ -155,6 +157,19 @@ describe('on a phone', () => {
       ['down', 0, 'pen'],
     ];
     expect(contactsFrom(reports)).toEqual(['pen write', 'touch write', 'pen write']);
+  });
+
+  test.each([
+    ['pen', 20, 200],
+    ['touch', 150, 200],
+    ['touch', 20, 900],
+  ])('a "finger" is a %s when it lands %d px from the pen, %d ms after it was there', (device, x, time) => {
+    const landing = ['down', 1, 'touch', x, time];
+    const lifted = [['down', 0, 'pen'], ['up', 0, 'pen'], landing];
+    const hovered = [['down', 0, 'touch', 300], ['hover', -1, 'pen'], landing];
+    expect([lifted, hovered].map((reports) => contactsFrom(reports)[1])).toEqual(
+      Array(2).fill(`${device} write`),
+    );
   });
 
   test('an unknown pointer is the eraser end only once a stylus has been seen', () => {
