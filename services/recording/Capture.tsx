@@ -1,4 +1,4 @@
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder, type AudioRecorder } from 'expo-audio';
+import { setAudioModeAsync, useAudioRecorder, type AudioRecorder } from 'expo-audio';
 import { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -6,31 +6,22 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 
 import { VIDEO_BITS_PER_SECOND } from '@/constants/media';
+import type { Id } from '@/engine/model/ids';
 
 import { outsideFiles } from '../files/outsideFiles';
-import type { CaptureProps, CaptureView, ClipKind, Recording, Take } from './types';
+import { CRASH_PROOF_AUDIO, noteAudioTake } from './audioTakes';
+import type { CaptureProps, CaptureView, Recording, Take } from './types';
 
 /** Ends the recording as the app leaves the screen, since the system may then end the app without warning. */
-function watch(
-  kind: ClipKind,
-  written: Promise<string | null | undefined>,
-  { stop, elapsedMs }: Omit<Recording, 'finished'>,
-): Recording {
-  const leaving = AppState.addEventListener('change', (state) => state === 'background' && stop());
-  const finished = written
-    .then(async (uri): Promise<Take> => {
-      if (!uri) throw new Error('Nothing was recorded');
-      const file = await outsideFiles.open(uri, kind);
-      return { kind, file, durationMs: elapsedMs(), discard: async () => new File(uri).delete() };
-    })
-    .finally(() => leaving.remove());
-  return { finished, stop, elapsedMs };
+function watched(recording: Recording): Recording {
+  const leaving = AppState.addEventListener('change', (state) => state === 'background' && recording.stop());
+  return { ...recording, finished: recording.finished.finally(() => leaving.remove()) };
 }
 
-async function recordAudio(recorder: AudioRecorder): Promise<Recording> {
+async function recordAudio(recorder: AudioRecorder, notebookId: Id): Promise<Recording> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   await recorder.prepareToRecordAsync();
-  const { uri } = recorder;
+  const toTake = await noteAudioTake(notebookId, recorder.uri!);
   let isOver = false;
   let durationMs = 0;
   let end = (): void => {};
@@ -39,11 +30,11 @@ async function recordAudio(recorder: AudioRecorder): Promise<Recording> {
     isOver ? durationMs : (durationMs = Math.max(durationMs, recorder.getStatus().durationMillis));
   const ended = new Promise<void>((resolve) => (end = resolve));
   const status = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => isFinished && end());
-  const written = ended.then(async () => {
+  const finished = ended.then(async () => {
     isOver = true;
     status.remove();
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-    return uri;
+    return toTake();
   });
   recorder.record();
   const stop = (): void => {
@@ -52,23 +43,30 @@ async function recordAudio(recorder: AudioRecorder): Promise<Recording> {
     isOver = true;
     recorder.stop().then(end, end);
   };
-  return watch('audio', written, { stop, elapsedMs });
+  return watched({ finished, stop, elapsedMs });
 }
 
 async function recordVideo(camera: CameraView): Promise<Recording> {
   const startedAt = Date.now();
+  const elapsedMs = (): number => Date.now() - startedAt;
   // iOS heeds the bit rate only when the codec is named. H.264 is also the one that every browser plays.
-  const written = camera.recordAsync({ codec: 'avc1' }).then((video) => video?.uri);
-  return watch('video', written, {
-    stop: () => camera.stopRecording(),
-    elapsedMs: () => Date.now() - startedAt,
+  const finished = camera.recordAsync({ codec: 'avc1' }).then(async (video): Promise<Take> => {
+    if (!video) throw new Error('Nothing was recorded');
+    const file = await outsideFiles.open(video.uri, 'video');
+    return {
+      kind: 'video',
+      file,
+      durationMs: elapsedMs(),
+      discard: async () => new File(video.uri).delete(),
+    };
   });
+  return watched({ finished, elapsedMs, stop: () => camera.stopRecording() });
 }
 
 function Microphone({ onReady }: CaptureProps): null {
-  const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
+  const recorder = useAudioRecorder(CRASH_PROOF_AUDIO);
   const announce = useEffectEvent(onReady);
-  useEffect(() => announce(() => recordAudio(recorder)), [recorder]);
+  useEffect(() => announce((notebookId) => recordAudio(recorder, notebookId)), [recorder]);
   return null;
 }
 

@@ -8,14 +8,23 @@ import { fileTypeOf } from '@/engine/media/fileTypes';
 
 import { firstChunk } from '../files/identify';
 import { assetUri, readAssetChunks } from '../storage/assets';
+import { unsavedAudioTakes } from './audioTakes';
 import { PROBE_TIMEOUT_MS, type MediaDevice } from './types';
 
 function load(player: VideoPlayer, uri: string): Promise<SourceLoadEventPayload> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<SourceLoadEventPayload>((resolve, reject) => {
     timer = setTimeout(() => reject(new Error('The file did not load')), PROBE_TIMEOUT_MS);
-    player.addListener('sourceLoad', (loaded) => loaded.duration > 0 && resolve(loaded));
-    player.addListener('statusChange', ({ error }) => error && reject(new Error(error.message)));
+    let loaded: SourceLoadEventPayload | undefined;
+    // Android states no length for some files that it plays, such as bare AAC or a browser's WebM.
+    const settle = (): void => {
+      if (loaded && (loaded.duration > 0 || player.status === 'readyToPlay')) resolve(loaded);
+    };
+    player.addListener('sourceLoad', (source) => {
+      loaded = source;
+      settle();
+    });
+    player.addListener('statusChange', ({ error }) => (error ? reject(new Error(error.message)) : settle()));
     player.replaceAsync(uri).catch(reject);
   }).finally(() => clearTimeout(timer));
 }
@@ -30,10 +39,11 @@ export const mediaDevice: MediaDevice = {
     const player = createVideoPlayer(null);
     try {
       const { duration, availableVideoTracks } = await load(player, uri);
-      if (!availableVideoTracks.length) return { durationMs: duration * 1000 };
+      const durationMs = duration * 1000 || 0;
+      if (!availableVideoTracks.length) return { durationMs };
       // A track's own size leaves out the turn of a video that was shot upright.
       const [{ width, height }] = await player.generateThumbnailsAsync([0]);
-      return { durationMs: duration * 1000, picture: { width, height } };
+      return { durationMs, picture: { width, height } };
     } finally {
       player.release();
     }
@@ -48,6 +58,6 @@ export const mediaDevice: MediaDevice = {
     return copy.uri;
   },
 
-  // A recording is ended and saved as the app leaves the screen. One that a crash cut short cannot be played.
-  unsavedTakes: async () => [],
+  // The camera names its file only when it has finished, so a video that a crash cut short is lost.
+  unsavedTakes: unsavedAudioTakes,
 };
