@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,8 @@ export interface Dictation {
 
 /** Listens from the moment that it is mounted. */
 export function useDictation(): Dictation {
+  // Speaking touches nothing, so the screen would lock, which ends the listening.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { language } = useTranslation().i18n;
   const [heard, setHeard] = useState({ settled: '', transcript: '' });
   const [status, setStatus] = useState<Dictation['status']>('listening');

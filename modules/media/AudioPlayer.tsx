@@ -8,7 +8,8 @@ export function AudioPlayer({ clip, uri }: Playing): ReactElement {
   const player = useAudioPlayer(uri, { updateInterval: 200 });
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
   useEffect(() => {
-    void setAudioModeAsync({ playsInSilentMode: true });
+    // Only when not mixing does iOS leave the mode that dictation set, in which playback is very quiet.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     // Once it has loaded: in a browser, playing a file that then fails to load is an uncaught error.
     if (player.isLoaded) return player.play();
     const loading = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
@@ -29,7 +30,7 @@ export function AudioPlayer({ clip, uri }: Playing): ReactElement {
       duration={duration}
       onPlay={() => player.play()}
       onPause={() => player.pause()}
-      onSeek={(position) => void player.seekTo(position)}
+      onSeek={(position) => player.seekTo(position)}
     />
   );
 }

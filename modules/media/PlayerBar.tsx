@@ -31,7 +31,7 @@ interface Props {
   readonly position: number;
   readonly onPlay: () => void;
   readonly onPause: () => void;
-  readonly onSeek: (position: number) => void;
+  readonly onSeek: (position: number) => Promise<void> | void;
 }
 
 /** Lies under its clip, and stays at the edge of the view when that is scrolled away. */
@@ -55,8 +55,9 @@ export function PlayerBar({ clip, isPlaying, onPlay, onPause, onSeek, ...time }:
   const left = clamp(centerOf(box).x - width / 2, SPACE.sm, view.width - width - SPACE.sm);
   const top = clamp(box.maxY + SPACE.sm, view.top, view.height - view.bottom - BAR.height);
 
-  const resume = (): void => {
-    if (duration && position > duration - AT_END) onSeek(0);
+  const resume = async (): Promise<void> => {
+    // On iOS a seek can be overtaken by the call to play, which then stops at once.
+    if (duration && position > duration - AT_END) await onSeek(0);
     onPlay();
   };
   return (
@@ -64,7 +65,7 @@ export function PlayerBar({ clip, isPlaying, onPlay, onPause, onSeek, ...time }:
       <IconButton
         glyph={isPlaying ? 'pause' : 'play'}
         label={t(isPlaying ? 'media.pause' : 'media.play')}
-        onPress={isPlaying ? onPause : resume}
+        onPress={isPlaying ? onPause : () => void resume()}
       />
       <Slider
         aria-label={t('media.position')}
@@ -82,7 +83,7 @@ export function PlayerBar({ clip, isPlaying, onPlay, onPause, onSeek, ...time }:
         onSlidingStart={setDragged}
         onValueChange={(to) => setDragged((now) => (now === undefined ? now : to))}
         onSlidingComplete={(to) => {
-          onSeek(to);
+          void onSeek(to);
           setDragged(undefined);
         }}
       />

@@ -1,6 +1,6 @@
-import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PLACEHOLDER_TONES } from '@/constants/media';
@@ -17,15 +17,21 @@ export function VideoPlayer({ clip, uri }: Playing): ReactElement {
   const player = useVideoPlayer(uri);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const [time, setTime] = useState({ position: 0, duration: 0 });
-  const hasStarted = useRef(false);
   const { x, y, w, h, rotation } = transformFrame(clip, usePageToScreen(clip.pageId));
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') refuseToPlay();
-    if (status !== 'readyToPlay' || hasStarted.current) return;
-    hasStarted.current = true;
-    player.play();
-  });
+  useEffect(() => {
+    let hasStarted = false;
+    const follow = ({ status }: { status: VideoPlayerStatus }): void => {
+      if (status === 'error') refuseToPlay();
+      if (status !== 'readyToPlay' || hasStarted) return;
+      hasStarted = true;
+      player.play();
+    };
+    const subscription = player.addListener('statusChange', follow);
+    // A phone starts loading as the player is made, and may have finished before this listens.
+    follow(player);
+    return () => subscription.remove();
+  }, [player]);
   // The player's own time events keep a timer running in a browser after it has gone.
   useEffect(() => {
     const timer = setInterval(

@@ -18,5 +18,9 @@ export const deviceViewer: DeviceViewer | undefined = {
     await writeChunks(file, chunks);
     return file.uri;
   },
-  print: (uri) => printAsync({ uri }),
+  print: (uri) =>
+    printAsync({ uri }).catch((error: { code?: string }) => {
+      // iOS reports a print dialog that was cancelled as a failure.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }),
 };

@@ -39,6 +39,7 @@ const LOCALES: Partial<Record<string, string>> = {
 
 export function listen(language: string, listener: Listener): Listening {
   let state: 'asking' | 'listening' | 'over' = 'asking';
+  let isStopping = false;
   const subscriptions: { remove(): void }[] = [];
   const end = (why?: ListeningEnd): void => {
     if (state === 'over') return;
@@ -56,7 +57,10 @@ export function listen(language: string, listener: Listener): Listening {
       speech.addListener('result', ({ results, isFinal }) => {
         if (state === 'listening') listener.onWords(results[0]?.transcript ?? '', isFinal);
       }),
-      speech.addListener('error', ({ error }) => end(ENDINGS[error] ?? 'unavailable')),
+      // Android may answer a stop with an error, such as `client`, although dictation worked.
+      speech.addListener('error', ({ error }) =>
+        end(isStopping ? 'finished' : (ENDINGS[error] ?? 'unavailable')),
+      ),
       speech.addListener('end', () => end('finished')),
     );
     speech.start({
@@ -69,7 +73,11 @@ export function listen(language: string, listener: Listener): Listening {
   start().catch(() => end('unavailable'));
 
   return {
-    stop: () => (state === 'listening' ? speech.stop() : end('finished')),
+    stop() {
+      isStopping = true;
+      if (state === 'listening') speech.stop();
+      else end('finished');
+    },
     cancel() {
       const wasListening = state === 'listening';
       end();

@@ -9,6 +9,7 @@ import { rectAt } from '@/engine/geometry/rect';
 import { EditorContext } from '@/modules/notebook';
 import { askHost } from '@/services/pdf/askHost';
 import { PdfHostView } from '@/services/pdf/connection';
+import { deviceViewer } from '@/services/pdf/deviceViewer';
 import { fromText, toText } from '@/services/pdf/textMessages';
 import { aDocument } from '@/testing/documents';
 
@@ -90,4 +91,11 @@ test("an export is previewed in the phone's viewer, and printed", async () => {
   expect(written).toEqual([37, 80, 255]);
   expect(screen.UNSAFE_getByType('PdfView').props.source).toEqual({ uri: 'file:///cache/preview.pdf' });
   expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///cache/preview.pdf' });
+});
+
+test('cancelling the print dialog is no failure, but a failed job is', async () => {
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await expect(deviceViewer.print('a')).resolves.toBeUndefined();
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
+  await expect(deviceViewer.print('a')).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' });
 });

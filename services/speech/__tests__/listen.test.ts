@@ -1,17 +1,22 @@
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 
+import { anEmitter } from '@/testing/emitter';
+
 import { listen } from '../listen';
 
 function script(events, { available = true, granted = true } = {}) {
-  const listeners = {};
+  const { addListener, emit } = anEmitter();
   Object.assign(speech, {
     isRecognitionAvailable: () => available,
     requestPermissionsAsync: async () => ({ granted }),
-    addListener: (name, listener) => ((listeners[name] = listener), { remove: () => delete listeners[name] }),
-    start: jest.fn(() => events.forEach(([name, event]) => listeners[name]?.(event))),
+    addListener,
+    stop: () => emit('error', { error: 'client' }),
+    start: jest.fn(() => events.forEach(([name, event]) => emit(name, event))),
   });
   const onWords = jest.fn();
-  return { onWords, ended: new Promise((onEnd) => listen('ja', { onWords, onEnd })) };
+  let listening;
+  const ended = new Promise((onEnd) => (listening = listen('ja', { onWords, onEnd })));
+  return { onWords, ended, listening };
 }
 
 test('words are passed on until the service ends', async () => {
@@ -31,4 +36,12 @@ test.each([
   ['finished', [['error', { error: 'no-speech' }]], {}],
 ])('it ends as %s after %j with %j', async (why, events, device) => {
   expect(await script(events, device).ended).toBe(why);
+});
+
+test('an error in answer to a stop is no failure', async () => {
+  const { listening, ended } = script([]);
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(speech.start).toHaveBeenCalled();
+  listening.stop();
+  expect(await ended).toBe('finished');
 });
