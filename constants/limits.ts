@@ -8,6 +8,9 @@ export const PEN_WIDTH_RANGE = { min: 0.5, max: 20 } as const;
 /** Far beyond the largest page that PDF allows (14,400 pt), and still exact to 0.01 pt in a 32-bit float. */
 export const COORDINATE_MAX = 100_000;
 
+/** In degrees, either way. */
+export const ROTATION_MAX = 360_000;
+
 const MEBIBYTE = 1024 * 1024;
 
 export const FILE_LIMITS = {

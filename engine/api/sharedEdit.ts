@@ -2,9 +2,10 @@ import { generateKeyBetween } from 'fractional-indexing';
 import { z } from 'zod';
 
 import { COORDINATE_MAX } from '@/constants/limits';
-import { PAPER_TONES } from '@/constants/paper';
+import { PAPER_TONES, RULING_SPACING } from '@/constants/paper';
 
 import type { Edit } from '../document/change';
+import { millisecondsSchema } from '../model/fields';
 import { PAPERS, type PaperColor } from '../model/page';
 import { objectFromJson, objectToJson } from '../objects/json';
 import { templateFields } from '../planner/templateFields';
@@ -30,10 +31,10 @@ const pageSchema = z.object({
   height: sizeSchema,
   paper: z.enum(PAPERS),
   paperColor: z.enum(Object.keys(PAPER_TONES) as PaperColor[]),
-  spacing: sizeSchema,
+  spacing: z.number().min(RULING_SPACING.min).max(RULING_SPACING.max),
   ...templateFields,
   pdfPageNo: z.int().positive().optional(),
-  updatedAt: z.number(),
+  updatedAt: millisecondsSchema,
 });
 
 const refSchema = z.object({ id: idSchema, pageId: idSchema });

@@ -11,6 +11,12 @@ export const coordinateSchema = z.number().min(-COORDINATE_MAX).max(COORDINATE_M
 
 export const lengthSchema = z.number().min(0).max(COORDINATE_MAX);
 
+/** A time in the years that ISO 8601 writes with four digits. */
+export const millisecondsSchema = z
+  .number()
+  .min(Date.parse('0000-01-01T00:00:00Z'))
+  .max(Date.parse('9999-12-31T23:59:59.999Z'));
+
 /** Names another record. A file may use any short text; opening it gives its records UUIDs. */
 export const referenceSchema = z.string().min(1).max(128);
 

@@ -5,6 +5,7 @@ import { aStroke } from '@/testing/documents';
 import { objectFromJson, objectToJson } from '../../objects/json';
 import { DASHES, PEN_STYLES, TIPS } from '../inkStyle';
 import { packStroke, unpackStroke } from '../packedStroke';
+import { STRIDE } from '../points';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const strokes = fc
@@ -35,14 +36,15 @@ test('packing and the file form both lose nothing', () => {
   );
 });
 
-test('mutated bytes give finite points or a clear refusal', () => {
+test('mutated bytes give finite points, no more of them than bytes, or a clear refusal', () => {
   fc.assert(
     fc.property(strokes, fc.array(fc.tuple(fc.nat(), fc.nat(255))), fc.nat(8), (stroke, changes, cut) => {
       const bytes = packStroke(stroke).slice(0, -cut || undefined);
       for (const [at, value] of changes) bytes[at % bytes.length] = value;
       let outcome;
       try {
-        outcome = unpackStroke(bytes).payload.points.every(Number.isFinite);
+        const { points } = unpackStroke(bytes).payload;
+        outcome = points.length <= bytes.length * STRIDE && points.every(Number.isFinite);
       } catch (error) {
         outcome = error.message === 'A stored stroke is damaged';
       }
