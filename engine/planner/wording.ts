@@ -35,13 +35,16 @@ export interface Wording extends TemplateWords {
 const isKnown = (language: string): language is keyof typeof TEMPLATE_WORDS =>
   Object.hasOwn(TEMPLATE_WORDS, language);
 
-/** What a template prints in a language. One that the app lacks gives English. */
+const REGION = /^([A-Z]{2}|\d{3})$/;
+
+/** What a template prints in a language, with dates as its region writes them. One that the app lacks gives English. */
 export function wordingIn(tag = ''): Wording {
-  const [primary] = tag.split('-');
+  const [primary, region = ''] = tag.split('-');
   const language = isKnown(primary) ? primary : 'en';
+  const locale = isKnown(primary) && REGION.test(region) ? `${language}-${region}` : language;
   return {
     ...TEMPLATE_WORDS[language],
-    date: (day, style) => formatDay(day, style, language),
-    hour: (hour) => formatMoment(Date.UTC(2000, 0, 1, hour), 'hour', language),
+    date: (day, style) => formatDay(day, style, locale),
+    hour: (hour) => formatMoment(Date.UTC(2000, 0, 1, hour), 'hour', locale),
   };
 }

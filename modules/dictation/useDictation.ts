@@ -22,7 +22,7 @@ export interface Dictation {
 export function useDictation(): Dictation {
   // Speaking touches nothing, so the screen would lock, which ends the listening.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { language } = useTranslation().i18n;
+  const [language] = useTranslation().i18n.language.split('-');
   const [heard, setHeard] = useState({ settled: '', transcript: '' });
   const [status, setStatus] = useState<Dictation['status']>('listening');
   const listening = useRef<Listening>(undefined);
