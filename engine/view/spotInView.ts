@@ -20,7 +20,7 @@ export function visiblePart(camera: Camera, slot: PageSlot): Rect {
   return intersection({ minX: min.x, minY: min.y, maxX: max.x, maxY: max.y }, page) ?? page;
 }
 
-/** A frame of this shape in the middle of `area`, stepped aside from what was put there before. */
+/** A frame of this shape in the middle of `area`, clear of what was put there before, or else stepped aside from it. */
 export function spotIn(area: Rect, size: Size, content: PageContent): Frame {
   const scale = Math.min(1, (widthOf(area) * SHARE) / size.width, (heightOf(area) * SHARE) / size.height);
   const [w, h] = [size.width * scale, size.height * scale];
@@ -32,13 +32,11 @@ export function spotIn(area: Rect, size: Size, content: PageContent): Frame {
     h,
     rotation: 0,
   }));
-  const isFree = ({ x, y }: Frame): boolean =>
-    content
-      .within(rectAt(x, y, w, h))
-      .every(
-        (other) =>
-          other.kind === 'stroke' ||
-          Math.abs(other.y + other.h / 2 - (y + h / 2)) >= Math.min(h, CASCADE.step),
-      );
-  return frames.find(isFree) ?? frames[0];
+  const under = ({ x, y }: Frame): Frame[] =>
+    content.within(rectAt(x, y, w, h)).filter(({ kind }) => kind !== 'stroke');
+  const isOffset = (frame: Frame): boolean =>
+    under(frame).every(
+      (other) => Math.abs(other.y + other.h / 2 - (frame.y + h / 2)) >= Math.min(h, CASCADE.step),
+    );
+  return frames.find((frame) => !under(frame).length) ?? frames.find(isOffset) ?? frames[0];
 }
