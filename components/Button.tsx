@@ -8,12 +8,19 @@ import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Typography } from './Typography';
 
-const TONES = { primary: 'onAccent', secondary: 'ink', danger: 'danger', quiet: 'accentText' } as const;
+const VARIANTS = {
+  primary: { tone: 'onAccent', type: 'strong' },
+  secondary: { tone: 'ink', type: 'label' },
+  /** Its icon is over its label, so that three fit across a phone. */
+  tile: { tone: 'ink', type: 'caption' },
+  danger: { tone: 'danger', type: 'label' },
+  quiet: { tone: 'accentText', type: 'label' },
+} as const;
 
 interface Props extends Omit<TappableProps, 'children'> {
   readonly label: string;
   readonly glyph?: Glyph;
-  readonly variant?: keyof typeof TONES;
+  readonly variant?: keyof typeof VARIANTS;
   /** Shows a spinner, and takes no more presses. */
   readonly busy?: boolean;
 }
@@ -29,7 +36,7 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const tone = TONES[variant];
+  const { tone, type } = VARIANTS[variant];
   return (
     <Tappable
       aria-label={label}
@@ -42,7 +49,7 @@ export function Button({
       ) : (
         glyph && <Icon glyph={glyph} tone={tone} size={18} />
       )}
-      <Typography variant={variant === 'primary' ? 'strong' : 'label'} tone={tone} style={styles.label}>
+      <Typography variant={type} tone={tone} style={styles.label}>
         {label}
       </Typography>
     </Tappable>
@@ -60,7 +67,16 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.sm,
   },
   primary: { backgroundColor: palette.accent, minHeight: SIZE.target + SPACE.xs },
-  secondary: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.line },
+  secondary: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.edge },
+  tile: {
+    flexDirection: 'column',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    backgroundColor: palette.surface,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
   danger: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.danger },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -13,6 +13,8 @@ const light = {
   ink: '#111827',
   muted: '#4B5563',
   line: '#E2E8F0',
+  /** The outline of a field or a button. */
+  edge: '#CBD5E1',
   /** Outlines that carry meaning, such as a switch's track. */
   strongLine: '#8A93A3',
   good: '#047857',
@@ -20,6 +22,7 @@ const light = {
   danger: '#DC2626',
   restingShadow: '0 2px 8px rgba(17, 24, 39, 0.04)',
   floatingShadow: '0 4px 14px rgba(17, 24, 39, 0.12)',
+  sheetShadow: '0 -2px 24px rgba(17, 24, 39, 0.22)',
 };
 
 export type Palette = typeof light;
@@ -39,12 +42,14 @@ const dark: Palette = {
   ink: '#E4E4E7',
   muted: '#A1A1AA',
   line: '#2B2B32',
+  edge: '#42424B',
   strongLine: '#71717A',
   good: '#10B981',
   caution: '#F59E0B',
   danger: '#F87171',
   restingShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
   floatingShadow: '0 4px 14px rgba(0, 0, 0, 0.45)',
+  sheetShadow: '0 -2px 24px rgba(0, 0, 0, 0.45)',
 };
 
 export const PALETTES = { light, dark } as const;
@@ -97,5 +102,6 @@ export const MOTION = {
   pressSpring: { damping: 18, stiffness: 320, mass: 0.6 },
   duration: 300,
   curve: [0.22, 1, 0.36, 1],
+  sweepMs: 900,
   noticeMs: 6000,
 } as const;

@@ -14,9 +14,10 @@ import { TemplateFields } from './TemplateFields';
 
 interface Props extends Closable {
   readonly after: Page;
+  readonly onAdded?: () => void;
 }
 
-export function AddPageSheet({ after, onClose }: Props): ReactElement {
+export function AddPageSheet({ after, onAdded, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { document, stage } = useEditor();
   const defaults = useTemplateDefaults();
@@ -31,6 +32,7 @@ export function AddPageSheet({ after, onClose }: Props): ReactElement {
     const setups = template ? templateSetups(sheet, template, document.pages.get()) : [sheet];
     stage.camera.showPage(addPagesAfter(document, after, setups).id);
     onClose();
+    onAdded?.();
   };
   const shown = { ...after, ...look, templateKind: template?.kind };
   return (

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,6 +38,16 @@ export function PageStrip({ columns, onPick }: Props): ReactElement {
   const [actionsFor, setActionsFor] = useState<Id>();
   const [addingAfter, setAddingAfter] = useState<Page>();
 
+  const list = useRef<FlashListRef<Page>>(null);
+  const currentIndex = current?.index;
+  useEffect(() => {
+    if (currentIndex === undefined || !list.current) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    // The first and last in sight may be cut off.
+    if (endIndex >= 0 && (currentIndex <= startIndex || currentIndex >= endIndex))
+      void list.current.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
+  }, [currentIndex]);
+
   const renderPage = ({ item: page, index }: { item: Page; index: number }): ReactElement => {
     const isCurrent = page.id === current?.page.id;
     const number = index + 1;
@@ -71,6 +81,7 @@ export function PageStrip({ columns, onPick }: Props): ReactElement {
   return (
     <>
       <FlashList
+        ref={list}
         data={pages}
         numColumns={columns}
         initialScrollIndex={firstShown || undefined}
@@ -79,12 +90,15 @@ export function PageStrip({ columns, onPick }: Props): ReactElement {
         renderItem={renderPage}
       />
       <Button
+        variant={columns === 1 ? 'tile' : 'secondary'}
         glyph="plus"
         label={t('pages.add')}
         onPress={() => setAddingAfter(current && sequenceEnd(pages, current.page))}
       />
       {actionsFor && <PageActionsSheet pageId={actionsFor} onClose={() => setActionsFor(undefined)} />}
-      {addingAfter && <AddPageSheet after={addingAfter} onClose={() => setAddingAfter(undefined)} />}
+      {addingAfter && (
+        <AddPageSheet after={addingAfter} onAdded={onPick} onClose={() => setAddingAfter(undefined)} />
+      )}
     </>
   );
 }
