@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { cardStyle } from './cardStyle';
 import { Typography } from './Typography';
 
 interface Props {
@@ -28,13 +29,5 @@ export function Panel({ title, style, children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: {
-    padding: SPACE.lg,
-    gap: SPACE.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
-    boxShadow: palette.restingShadow,
-  },
+  panel: { ...cardStyle(palette), padding: SPACE.lg, gap: SPACE.md },
 }));

@@ -18,3 +18,6 @@ export function messageOf(error: unknown): string {
   if (isStorageFull(error)) return i18n.t('common.storageFull');
   return error instanceof Error ? error.message : String(error);
 }
+
+export const reportUnsaved = (error: unknown): void =>
+  notify({ isError: true, message: i18n.t('library.failed', { cause: messageOf(error) }) });

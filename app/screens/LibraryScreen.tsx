@@ -7,16 +7,5 @@ import { ImportPdfButton } from '@/modules/pdf';
 import { JoinButton } from '@/modules/session';
 
 export function LibraryScreen(): ReactElement {
-  return (
-    <Library
-      banner={<AdSlot />}
-      importers={
-        <>
-          <ImportPdfButton />
-          <OpenFileButton />
-          <JoinButton />
-        </>
-      }
-    />
-  );
+  return <Library banner={<AdSlot />} importers={[ImportPdfButton, OpenFileButton, JoinButton]} />;
 }

@@ -26,6 +26,7 @@ export function OpenFileButton(): ReactElement {
   };
   return (
     <Button
+      variant="tile"
       glyph="folder"
       label={t('files.open')}
       busy={busy}

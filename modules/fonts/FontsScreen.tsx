@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { messageOf, notify } from '@/components/notices';
+import { reportUnsaved } from '@/components/notices';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -40,8 +40,6 @@ export function FontsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const families = useImportedFamilies();
   const [removing, setRemoving] = useState<string>();
-  const report = (error: unknown): void =>
-    notify({ isError: true, message: t('library.failed', { cause: messageOf(error) }) });
   return (
     <Screen
       overline={t('settings.title')}
@@ -82,7 +80,7 @@ export function FontsScreen(): ReactElement {
           title={removing}
           message={t('fonts.removeHint')}
           confirmLabel={t('fonts.remove')}
-          onConfirm={() => removeFamily(removing).catch(report)}
+          onConfirm={() => removeFamily(removing).catch(reportUnsaved)}
           onClose={() => setRemoving(undefined)}
         />
       )}

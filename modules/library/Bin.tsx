@@ -8,6 +8,7 @@ import { BlankSlate } from '@/components/BlankSlate';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
+import { reportUnsaved } from '@/components/notices';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { Typography } from '@/components/Typography';
@@ -17,7 +18,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
 
 import { readBin, type BinEntry } from './binEntries';
-import { reportFailure } from './notebookActions';
 import { useLibrary } from './useLibrary';
 
 export function Bin(): ReactElement {
@@ -27,7 +27,7 @@ export function Bin(): ReactElement {
   const { notebooks } = useLibrary();
   const [entries, setEntries] = useState<BinEntry[]>();
   const [purging, setPurging] = useState<BinEntry>();
-  useEffect(() => void (notebooks && readBin(notebooks).then(setEntries, reportFailure)), [notebooks]);
+  useEffect(() => void (notebooks && readBin(notebooks).then(setEntries, reportUnsaved)), [notebooks]);
 
   const renderEntry = ({ item }: { item: BinEntry }): ReactElement => (
     <Panel style={styles.entry}>
@@ -42,7 +42,7 @@ export function Bin(): ReactElement {
       <Button
         label={t('bin.restore')}
         accessibilityHint={item.title}
-        onPress={() => item.restore().catch(reportFailure)}
+        onPress={() => item.restore().catch(reportUnsaved)}
       />
       <IconButton
         glyph="trash-2"
@@ -70,7 +70,7 @@ export function Bin(): ReactElement {
           title={purging.title}
           message={t('bin.purgeWarning')}
           confirmLabel={t('bin.purge')}
-          onConfirm={() => purging.purge().catch(reportFailure)}
+          onConfirm={() => purging.purge().catch(reportUnsaved)}
           onClose={() => setPurging(undefined)}
         />
       )}

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { BlankSlate } from '@/components/BlankSlate';
@@ -23,7 +24,7 @@ const SORT_GLYPH = { path: 'M7 4v16M3 16l4 4 4-4M14 6h7M14 12h5M14 18h3' };
 
 interface Props {
   /** Buttons that bring a notebook in from elsewhere. */
-  readonly importers?: ReactNode;
+  readonly importers: readonly ComponentType[];
   readonly banner?: ReactNode;
 }
 
@@ -63,8 +64,13 @@ export function Library({ importers, banner }: Props): ReactElement {
   const header = (
     <>
       <SaveWarning />
-      <Row wrap>{importers}</Row>
-      {kept.length > 0 && <StorageWarning />}
+      <Row style={styles.importers}>
+        {importers.map((Importer, at) => (
+          <View key={at} style={styles.importer}>
+            <Importer />
+          </View>
+        ))}
+      </Row>
       {banner}
     </>
   );
@@ -89,6 +95,7 @@ export function Library({ importers, banner }: Props): ReactElement {
           view={libraryView}
           header={header}
           empty={empty}
+          footer={kept.length > 0 && <StorageWarning />}
         />
       )}
       {sorting && (
@@ -104,3 +111,5 @@ export function Library({ importers, banner }: Props): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ importers: { alignItems: 'flex-start' }, importer: { flex: 1 } });

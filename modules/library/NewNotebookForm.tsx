@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/Button';
 import { Labeled } from '@/components/Labeled';
+import { reportUnsaved } from '@/components/notices';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { COVER_COLORS } from '@/constants/paper';
@@ -19,7 +20,6 @@ import { storeNotebook } from '@/services/storage/storeNotebook';
 
 import { checkedLabel, LabelFields, type NotebookLabel } from './LabelFields';
 import { librarySlice } from './librarySlice';
-import { reportFailure } from './notebookActions';
 
 export function NewNotebookForm(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function NewNotebookForm(): ReactElement {
       () => navigation.replace('Editor', { notebookId: contents.notebook.id }),
       (error: unknown) => {
         setStatus('editing');
-        reportFailure(error);
+        reportUnsaved(error);
       },
     );
   };

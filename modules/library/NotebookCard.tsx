@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { cardStyle } from '@/components/cardStyle';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
-import { OVER_CONTENT, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { OVER_CONTENT, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { SyncBadge } from '@/modules/sync';
 import type { StoredNotebook } from '@/services/storage/notebooks';
@@ -47,11 +48,11 @@ export function NotebookCard({ notebook, view, onOpen, onMenu }: Props): ReactEl
             size={isGrid ? 28 : 20}
           />
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, !isGrid && styles.rowText]}>
           <Typography variant="strong" numberOfLines={isGrid ? 2 : 1}>
             {title}
           </Typography>
-          <View style={styles.details}>
+          <View style={isGrid ? styles.details : styles.rowDetails}>
             <Typography variant="caption" tone="muted" numberOfLines={1}>
               {pages}
             </Typography>
@@ -66,7 +67,7 @@ export function NotebookCard({ notebook, view, onOpen, onMenu }: Props): ReactEl
         glyph="more-vertical"
         label={t('library.actions')}
         accessibilityHint={title}
-        style={styles.menu}
+        style={[styles.menu, !isGrid && styles.rowMenu]}
         onPress={onMenu}
       />
     </View>
@@ -74,20 +75,12 @@ export function NotebookCard({ notebook, view, onOpen, onMenu }: Props): ReactEl
 }
 
 const useStyles = themedStyles((palette) => ({
-  cell: { flex: 1, padding: SPACE.sm - 2 },
-  card: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
-    boxShadow: palette.restingShadow,
-  },
+  cell: { flexGrow: 1 },
+  card: { ...cardStyle(palette), flexGrow: 1, overflow: 'hidden' },
   rowCard: { flexDirection: 'row' },
   cover: { paddingLeft: SPACE.md, alignItems: 'center', justifyContent: 'center' },
   gridCover: { height: 96 },
-  rowCover: { width: 68 },
+  rowCover: { width: SIZE.bar },
   spine: {
     position: 'absolute',
     left: 0,
@@ -98,5 +91,8 @@ const useStyles = themedStyles((palette) => ({
   },
   text: { flexGrow: 1, flexShrink: 1, padding: SPACE.md, gap: SPACE.xs, justifyContent: 'space-between' },
   details: { marginRight: SIZE.target - SPACE.lg },
-  menu: { position: 'absolute', right: SPACE.xs, bottom: SPACE.sm + 2 },
+  rowText: { paddingRight: SIZE.target },
+  rowDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  menu: { position: 'absolute', right: 0, bottom: SPACE.xs },
+  rowMenu: { bottom: '50%', marginBottom: -SIZE.target / 2 },
 }));

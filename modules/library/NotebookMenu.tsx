@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
+import { reportUnsaved } from '@/components/notices';
 import { Sheet, type Closable } from '@/components/Sheet';
 import type { Notebook } from '@/engine/model/notebook';
 import { relabel } from '@/modules/notebook';
 
 import { checkedLabel, LabelFields, type NotebookLabel } from './LabelFields';
-import { binNotebook, duplicateNotebook, reportFailure } from './notebookActions';
+import { binNotebook, duplicateNotebook } from './notebookActions';
 
 interface Props extends Closable {
   readonly notebook: Notebook;
@@ -19,7 +20,7 @@ function RenameSheet({ notebook, onClose }: Props): ReactElement {
   const [label, setLabel] = useState<NotebookLabel>(notebook);
   const save = (): void => {
     const checked = checkedLabel(label);
-    if (checked) relabel(notebook.id, checked).then(onClose, reportFailure);
+    if (checked) relabel(notebook.id, checked).then(onClose, reportUnsaved);
   };
   return (
     <Sheet title={t('library.rename')} onClose={onClose}>
@@ -35,7 +36,7 @@ export function NotebookMenu({ notebook, onClose }: Props): ReactElement {
   if (renaming) return <RenameSheet notebook={notebook} onClose={onClose} />;
   const run = (action: (notebook: Notebook) => Promise<void>): void => {
     onClose();
-    action(notebook).catch(reportFailure);
+    action(notebook).catch(reportUnsaved);
   };
   return (
     <Sheet title={notebook.title} onClose={onClose}>

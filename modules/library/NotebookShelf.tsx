@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -25,9 +25,10 @@ interface Props {
   readonly view: 'grid' | 'list';
   readonly header: ReactElement;
   readonly empty: ReactElement;
+  readonly footer: ReactNode;
 }
 
-export function NotebookShelf({ notebooks, view, header, empty }: Props): ReactElement {
+export function NotebookShelf({ notebooks, view, header, empty, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -38,7 +39,12 @@ export function NotebookShelf({ notebooks, view, header, empty }: Props): ReactE
   const items: readonly ShelfItem[] =
     view === 'grid' && notebooks.length ? [...notebooks, NEW_TILE] : notebooks;
 
-  const renderItem = ({ item }: { item: ShelfItem }): ReactElement =>
+  // The list gets whole rows: its own grid keeps stale heights, so that cards overlap after a change.
+  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    Array.from({ length: columns }, (_, column) => items.at(row * columns + column)),
+  );
+
+  const renderItem = (item: ShelfItem): ReactElement =>
     item === NEW_TILE ? (
       <Tappable
         aria-label={t('library.start')}
@@ -58,20 +64,27 @@ export function NotebookShelf({ notebooks, view, header, empty }: Props): ReactE
         onMenu={() => setMenuFor(item)}
       />
     );
+  const renderRow = ({ item: row }: { item: (ShelfItem | undefined)[] }): ReactElement => (
+    <View style={styles.row}>
+      {row.map((item, column) => (
+        <View key={column} style={styles.cell}>
+          {item && renderItem(item)}
+        </View>
+      ))}
+    </View>
+  );
   return (
     <View style={styles.shelf}>
       <FlashList
-        data={items}
-        numColumns={columns}
-        renderItem={renderItem}
-        keyExtractor={(item) => (item === NEW_TILE ? item : item.id)}
-        getItemType={(item) => (item === NEW_TILE ? item : view)}
+        data={rows}
+        renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: clearance }}
         ListHeaderComponent={<View style={styles.inset}>{header}</View>}
         ListEmptyComponent={<View style={styles.inset}>{empty}</View>}
+        ListFooterComponent={<View style={styles.inset}>{footer}</View>}
       />
       {menuFor && <NotebookMenu notebook={menuFor} onClose={() => setMenuFor(undefined)} />}
     </View>
@@ -83,10 +96,11 @@ const GUTTER = SPACE.sm - 2;
 const useStyles = themedStyles((palette) => ({
   shelf: { flex: 1, marginHorizontal: -GUTTER },
   inset: { padding: GUTTER, gap: SPACE.md },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, padding: GUTTER },
   newTile: {
     flexGrow: 1,
     minHeight: 176,
-    margin: GUTTER,
     gap: SPACE.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { messageOf, notify } from '@/components/notices';
+import { notify, reportUnsaved } from '@/components/notices';
 import { withNewIds } from '@/engine/file/withNewIds';
 import { fittedTitle } from '@/engine/library/newNotebook';
 import type { Notebook } from '@/engine/model/notebook';
@@ -7,9 +7,6 @@ import { i18n } from '@/services/i18n';
 import { setNotebookBinned } from '@/services/storage/bin';
 import { readContents } from '@/services/storage/notebooks';
 import { storeNotebook } from '@/services/storage/storeNotebook';
-
-export const reportFailure = (error: unknown): void =>
-  notify({ isError: true, message: i18n.t('library.failed', { cause: messageOf(error) }) });
 
 export async function duplicateNotebook({ id }: Notebook): Promise<void> {
   await saveAll();
@@ -25,7 +22,7 @@ export async function binNotebook({ id, title }: Notebook): Promise<void> {
     message: i18n.t('library.binned', { title }),
     action: {
       label: i18n.t('common.undo'),
-      onPress: () => void setNotebookBinned(id, false).catch(reportFailure),
+      onPress: () => void setNotebookBinned(id, false).catch(reportUnsaved),
     },
   });
 }

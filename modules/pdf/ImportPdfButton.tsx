@@ -38,6 +38,7 @@ export function ImportPdfButton(): ReactElement {
   return (
     <View style={styles.box}>
       <Button
+        variant="tile"
         glyph="file-text"
         label={t('pdf.import')}
         busy={progress !== undefined}

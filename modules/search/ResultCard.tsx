@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import { cardStyle } from '@/components/cardStyle';
 import { Row } from '@/components/Row';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
-import { FONT, RADIUS, SPACE } from '@/constants/theme';
+import { FONT, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { SearchResult } from '@/services/storage/search';
 
@@ -46,15 +47,12 @@ export function ResultCard({ result: { title, coverColor, page, snippet }, onOpe
 
 const useStyles = themedStyles((palette) => ({
   card: {
+    ...cardStyle(palette),
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: SPACE.sm,
     padding: SPACE.lg,
     gap: SPACE.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
   },
   cover: { width: SPACE.xxl, height: SPACE.huge, borderRadius: SPACE.xs },
   text: { flex: 1, gap: SPACE.xs },

@@ -16,7 +16,14 @@ import { SessionGate } from './SessionGate';
 export function JoinButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <Button glyph="users" label={t('session.join')} onPress={() => navigation.navigate('Join')} />;
+  return (
+    <Button
+      variant="tile"
+      glyph="users"
+      label={t('session.join')}
+      onPress={() => navigation.navigate('Join')}
+    />
+  );
 }
 
 export function JoinScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Join'>): ReactElement {
