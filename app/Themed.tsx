@@ -26,7 +26,7 @@ const FONTS = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_
 
 function paperTheme(scheme: Scheme): MD3Theme {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const { accent, onAccent, surface, raised, ink, danger, line } = PALETTES[scheme];
+  const { accent, onAccent, surface, raised, ink, danger, edge, line } = PALETTES[scheme];
   const colors = {
     primary: accent,
     onPrimary: onAccent,
@@ -34,7 +34,8 @@ function paperTheme(scheme: Scheme): MD3Theme {
     surfaceVariant: raised,
     onSurface: ink,
     error: danger,
-    outline: line,
+    outline: edge,
+    outlineVariant: line,
   };
   return {
     ...base,

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
 
 export function PillDivider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <Divider style={styles.upright} />;
 }
 
-const useStyles = themedStyles((palette) => ({
-  divider: { width: 1, height: SPACE.xxl, marginHorizontal: SPACE.xs, backgroundColor: palette.line },
-}));
+const styles = StyleSheet.create({ upright: { width: 1, height: SPACE.xxl, marginHorizontal: SPACE.xs } });

@@ -2,8 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { closeSheet, createNotebook, expect, PHONE, press, TABLET, test } from './support/app';
 
-// The first is the test runner's. react-native-paper's progress bar asks for a native driver on the web too.
-const KNOWN_WARNINGS = /blocked by Playwright|`useNativeDriver` is not supported/;
+// Blocking it would put the test runner's own warning in the console.
+test.use({ serviceWorkers: 'allow' });
 
 for (const [name, viewport, colorScheme] of [
   ['a dark phone', PHONE, 'dark'],
@@ -13,8 +13,7 @@ for (const [name, viewport, colorScheme] of [
     test.slow();
     const faults = [];
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type()) && !KNOWN_WARNINGS.test(message.text()))
-        faults.push(message.text());
+      if (['error', 'warning'].includes(message.type())) faults.push(message.text());
     });
     const check = async (screen) => {
       await page.waitForTimeout(500);
@@ -28,7 +27,15 @@ for (const [name, viewport, colorScheme] of [
 
     await createNotebook(page);
     await check('Editor');
-    for (const [sheet, presses] of Object.entries({ Pen: 1, Eraser: 2, Shape: 2, Export: 1, More: 1 })) {
+    for (const [sheet, presses] of Object.entries({
+      Pen: 1,
+      Eraser: 2,
+      Shape: 2,
+      Sticker: 1,
+      Dictation: 1,
+      Export: 1,
+      More: 1,
+    })) {
       for (let count = 0; count < presses; count++) await press(page, sheet);
       await check(sheet);
       await closeSheet(page);

@@ -2,6 +2,7 @@ import {
   ExpoSpeechRecognitionModule as speech,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 /** `unavailable` covers a missing service, a language that it lacks, and any failure of its own. */
 export type ListeningEnd = 'finished' | 'denied' | 'unavailable';
@@ -50,7 +51,8 @@ export function listen(language: string, listener: Listener): Listening {
 
   const start = async (): Promise<void> => {
     if (!speech.isRecognitionAvailable()) throw new Error('There is no speech service');
-    if (!(await speech.requestPermissionsAsync()).granted) return end('denied');
+    // A browser asks for itself, once listening starts.
+    if (Platform.OS !== 'web' && !(await speech.requestPermissionsAsync()).granted) return end('denied');
     if (state === 'over') return;
     state = 'listening';
     subscriptions.push(
