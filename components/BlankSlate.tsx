@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: palette.line,
+    borderColor: palette.edge,
   },
   badge: { padding: SPACE.lg, borderRadius: RADIUS.card, backgroundColor: palette.accentWash },
   centered: { textAlign: 'center' },

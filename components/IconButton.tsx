@@ -34,7 +34,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  outlined: { borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  outlined: { borderWidth: 1, borderColor: palette.edge, backgroundColor: palette.surface },
   filled: { width: SIZE.target, height: SIZE.target, backgroundColor: palette.accent },
   active: { backgroundColor: palette.accentWash },
 }));

@@ -2,13 +2,14 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { MOTION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { MOTION, SIZE, SPACE } from '@/constants/theme';
 import { Watched } from '@/engine/events';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWatched } from '@/hooks/useWatched';
 
 import { Button } from './Button';
+import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { currentNotice } from './notices';
@@ -32,11 +33,13 @@ export function NoticeBar({ atTop = false }: { readonly atTop?: boolean }): Reac
     return () => bars.set(bars.get().filter((other) => other !== id));
   }, [id]);
   useEffect(() => {
-    if (!notice || !isNewest) return undefined;
-    AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = notice.isError ? undefined : setTimeout(dismiss, MOTION.noticeMs);
-    return () => clearTimeout(timer);
+    if (notice && isNewest) AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice, isNewest]);
+  // Every bar counts, so that opening a sheet does not start the wait again.
+  useEffect(() => {
+    const timer = notice && !notice.isError ? setTimeout(dismiss, MOTION.noticeMs) : undefined;
+    return () => clearTimeout(timer);
+  }, [notice]);
 
   if (!notice || !isNewest) return null;
   const { message, isError, action } = notice;
@@ -72,13 +75,10 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   bar: {
+    ...cardStyle(palette),
     maxWidth: '100%',
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
     boxShadow: palette.floatingShadow,
   },
   message: { flexShrink: 1, maxWidth: SIZE.sheetWidth, paddingVertical: SPACE.md },

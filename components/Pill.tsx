@@ -1,10 +1,25 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
+
+interface ArrowProps {
+  readonly side: 'left' | 'right';
+  readonly onPress: () => void;
+}
+
+/** Hidden from keyboards and screen readers, for which the row scrolls to whatever has the focus. */
+function Arrow({ side, onPress }: ArrowProps): ReactElement {
+  return (
+    <Pressable aria-hidden tabIndex={-1} style={[useStyles().arrow, { [side]: 0 }]} onPress={onPress}>
+      <Icon glyph={`chevron-${side}`} tone="muted" size={14} />
+    </Pressable>
+  );
+}
 
 interface Props {
   readonly label: string;
@@ -15,15 +30,23 @@ interface Props {
 /** A floating row of controls that scrolls when it must. It is opaque, since a blur would repaint with each pen sample. */
 export function Pill({ label, style, children }: Props): ReactElement {
   const styles = useStyles();
+  const row = useRef<ScrollView>(null);
   const extent = useRef({ view: 0, content: 0, offset: 0 });
+  const [hasEarlier, setHasEarlier] = useState(false);
   const [hasMore, setHasMore] = useState(false);
   const measure = (change: Partial<typeof extent.current>): void => {
     const { view, content, offset } = Object.assign(extent.current, change);
+    setHasEarlier(offset > SPACE.sm);
     setHasMore(view > 0 && content - offset - view > SPACE.sm);
+  };
+  const turn = (direction: 1 | -1): void => {
+    const { view, offset } = extent.current;
+    row.current?.scrollTo({ x: Math.max(0, offset + direction * (view - SIZE.target)) });
   };
   return (
     <View role="toolbar" aria-label={label} style={[styles.pill, style]}>
       <ScrollView
+        ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
@@ -35,35 +58,29 @@ export function Pill({ label, style, children }: Props): ReactElement {
       >
         {children}
       </ScrollView>
-      {hasMore && (
-        <View style={styles.more}>
-          <Icon glyph="chevron-right" tone="muted" size={14} />
-        </View>
-      )}
+      {hasEarlier && <Arrow side="left" onPress={() => turn(-1)} />}
+      {hasMore && <Arrow side="right" onPress={() => turn(1)} />}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   pill: {
+    ...cardStyle(palette),
     maxWidth: '100%',
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
     boxShadow: palette.floatingShadow,
   },
   content: { alignItems: 'center', paddingHorizontal: SPACE.xs, paddingVertical: 2 },
-  more: {
+  arrow: {
     position: 'absolute',
     top: 0,
-    right: 0,
     bottom: 0,
     width: SPACE.xl,
+    alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.surface,
-    pointerEvents: 'none',
   },
 }));

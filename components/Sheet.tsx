@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,17 +24,21 @@ interface Props extends Closable {
   readonly tall?: boolean;
   /** Stays under the title while the children scroll, such as a preview. */
   readonly pinned?: ReactNode;
+  /** Leaves the page undimmed, for a sheet whose changes show on it at once. */
+  readonly clear?: boolean;
   readonly children: ReactNode;
 }
 
-const TALL = ['85%'];
+const TALL = { lowWindow: ['94%'], highWindow: ['78%'] };
+const HIGH_WINDOW = 1000;
 const STICKY_HEADER = [0];
 
 /** A bottom sheet, open for as long as it is rendered. The Modal gives it focus, Escape and Android's back button. */
-export function Sheet({ title, tall = false, pinned, onClose, children }: Props): ReactElement {
+export function Sheet({ title, tall = false, pinned, clear, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tallPoints = useWindowDimensions().height < HIGH_WINDOW ? TALL.lowWindow : TALL.highWindow;
   const padding = { paddingBottom: insets.bottom + SPACE.lg };
   const header = (
     <View style={styles.header}>
@@ -56,8 +60,8 @@ export function Sheet({ title, tall = false, pinned, onClose, children }: Props)
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <GestureHandlerRootView style={[styles.fill, !clear && styles.scrim]}>
+        <Pressable accessible={false} tabIndex={-1} style={styles.outside} onPress={onClose} />
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.column}>
             <BottomSheet
@@ -65,9 +69,12 @@ export function Sheet({ title, tall = false, pinned, onClose, children }: Props)
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              // Unless it is detached, a browser scrolls the sheet out of place to reach a field that has the focus.
+              detached
+              enableOverDrag={false}
               enableContentPanningGesture={false}
               enableDynamicSizing={!tall}
-              snapPoints={tall ? TALL : undefined}
+              snapPoints={tall ? tallPoints : undefined}
               topInset={insets.top + SPACE.huge}
               animationConfigs={TRANSITION}
               backgroundComponent={Background}
@@ -112,7 +119,8 @@ function Handle(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  scrim: { flex: 1, backgroundColor: palette.scrim },
+  outside: { ...StyleSheet.absoluteFill, outlineStyle: 'solid', outlineWidth: 0 },
+  scrim: { backgroundColor: palette.scrim },
   column: {
     flex: 1,
     width: '100%',
@@ -126,9 +134,16 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: RADIUS.pill,
     borderTopRightRadius: RADIUS.pill,
     backgroundColor: palette.surface,
+    boxShadow: palette.sheetShadow,
   },
   grip: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, alignItems: 'center' },
   handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: palette.strongLine },
-  header: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.md, backgroundColor: palette.surface },
+  // Inset, so that its corners stay inside the sheet's round ones.
+  header: {
+    marginHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+    backgroundColor: palette.surface,
+  },
   content: { paddingHorizontal: SPACE.xl, gap: SPACE.md },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { clamp } from '@/engine/geometry/point';
 import { usePalette } from '@/hooks/useTheme';
 
@@ -30,7 +30,7 @@ export function SliderField({ label, value, min, max, step, display, onChange }:
     onChange(clamp(Number((Math.round(next / step) * step).toFixed(4)), min, max));
   return (
     <Labeled label={label} value={display}>
-      <Row>
+      <Row style={styles.row}>
         <IconButton
           glyph="minus"
           variant="outlined"
@@ -44,15 +44,15 @@ export function SliderField({ label, value, min, max, step, display, onChange }:
           aria-valuenow={value}
           aria-valuetext={display}
           style={styles.slider}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          // Counted from its start, since the slider takes a value of 0 for none and goes to its minimum.
+          value={value - min}
+          maximumValue={max - min}
           step={step}
           tapToSeek
           minimumTrackTintColor={palette.accent}
           maximumTrackTintColor={palette.strongLine}
           thumbTintColor={palette.accent}
-          onValueChange={set}
+          onValueChange={(along) => set(min + along)}
         />
         <IconButton
           glyph="plus"
@@ -65,4 +65,4 @@ export function SliderField({ label, value, min, max, step, display, onChange }:
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: SIZE.target } });
+const styles = StyleSheet.create({ row: { marginTop: -SPACE.xs }, slider: { flex: 1, height: SIZE.target } });

@@ -62,7 +62,7 @@ const useStyles = themedStyles((palette) => ({
     color: palette.ink,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.edge,
     outlineColor: palette.accent,
     backgroundColor: palette.surface,
   },

@@ -51,7 +51,7 @@ export function ArrangeSheet({ selected, actions, onAction, onClose }: Props): R
     </Labeled>
   );
   return (
-    <Sheet title={t('lasso.selected', { count: selected.objects.length })} onClose={onClose}>
+    <Sheet clear title={t('lasso.selected', { count: selected.objects.length })} onClose={onClose}>
       {isLocked && <Typography tone="muted">{t('lasso.isLocked')}</Typography>}
       {actions.map((action) => (
         <ListRow

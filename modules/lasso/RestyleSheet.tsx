@@ -31,7 +31,7 @@ export function RestyleSheet({ objects, onClose }: SelectionSheetProps): ReactEl
     (value: Restyle[Part]): void =>
       restyleSelection(selection, { [part]: value }, steps[part]);
   return (
-    <Sheet title={t('lasso.restyle')} onClose={onClose}>
+    <Sheet clear title={t('lasso.restyle')} onClose={onClose}>
       <ColorField
         label={t('pens.color')}
         value={shared.color}

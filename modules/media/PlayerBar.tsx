@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { cardStyle } from '@/components/cardStyle';
 import { IconButton } from '@/components/IconButton';
 import { Typography } from '@/components/Typography';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
@@ -97,6 +98,7 @@ export function PlayerBar({ clip, isPlaying, onPlay, onPause, onSeek, ...time }:
 
 const useStyles = themedStyles((palette) => ({
   bar: {
+    ...cardStyle(palette),
     position: 'absolute',
     // Over a selection's handles, which are mounted later.
     zIndex: 1,
@@ -105,9 +107,6 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
     boxShadow: palette.floatingShadow,
   },
   slider: { flex: 1, height: SIZE.target },

@@ -34,7 +34,7 @@ export function PaperSheet({ pageId, onClose }: Props): ReactElement {
       document.edit({ putPages: [changed], put }, step);
     });
   return (
-    <Sheet title={t('pages.paper')} onClose={onClose}>
+    <Sheet clear title={t('pages.paper')} onClose={onClose}>
       {page && <PaperFields value={page} onChange={(change) => void changePaper({ ...page, ...change })} />}
     </Sheet>
   );

@@ -20,7 +20,7 @@ export function BoxSheet({ onClose }: Closable): ReactElement {
   const frame = (part: Partial<BoxFormat>): void =>
     change({ box: box.fill || box.border || box.padding ? part : { ...part, padding: FRAMED_PADDING } });
   return (
-    <Sheet title={t('text.box')} onClose={onClose}>
+    <Sheet clear title={t('text.box')} onClose={onClose}>
       <SwitchRow
         label={t('text.onLines')}
         detail={t('text.onLinesDetail')}

@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import type { Glyph } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
+import { PillDivider } from '@/components/PillDivider';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -105,7 +106,7 @@ export function FormatBar(): ReactElement {
             ]}
           />
         </View>
-        <View style={styles.divider} />
+        <PillDivider />
         <IconButton
           glyph={ALIGN_GLYPHS[side ?? 'left']}
           label={t('text.paragraph')}
@@ -120,7 +121,7 @@ export function FormatBar(): ReactElement {
             onChange={(on) => change({ paragraph: { list: on ? list : 'none', ticked: false } })}
           />
         ))}
-        <View style={styles.divider} />
+        <PillDivider />
         <IconButton glyph={STYLES_GLYPH} label={t('text.styles.label')} onPress={() => setOpen('styles')} />
         <IconButton glyph="square" label={t('text.box')} onPress={() => setOpen('box')} />
       </Pill>
@@ -147,5 +148,4 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.strongLine,
     backgroundColor: palette.ink,
   },
-  divider: { width: 1, height: SPACE.xxl, marginHorizontal: SPACE.xs, backgroundColor: palette.line },
 }));

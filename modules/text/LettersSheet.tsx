@@ -17,7 +17,7 @@ export function LettersSheet({ onClose }: Closable): ReactElement {
   const { look, change } = useSheetFormatting();
   const { chars } = look;
   return (
-    <Sheet title={t('text.letters')} onClose={onClose}>
+    <Sheet clear title={t('text.letters')} onClose={onClose}>
       <SliderField
         label={t('text.size')}
         {...TEXT_SIZE_RANGE}

@@ -16,7 +16,7 @@ export function ParagraphSheet({ onClose }: Closable): ReactElement {
   const { look, side, change } = useSheetFormatting();
   const { paragraph } = look;
   return (
-    <Sheet title={t('text.paragraph')} onClose={onClose}>
+    <Sheet clear title={t('text.paragraph')} onClose={onClose}>
       <Labeled label={t('text.align.label')}>
         <SegmentedControl
           label={t('text.align.label')}
