@@ -39,6 +39,8 @@ export async function importPdf(
     askHost('pageSizes', file, 1, PAGES_MEASURED_AT_IMPORT),
     storeAsset(read, { kind: 'pdf', mime: PDF_MIME }),
   ]);
+  // From here on the stored copy is read.
+  await askHost('close', file);
   if (password) rememberPassword(asset.id, password);
   const contents = newNotebook(
     {

@@ -91,6 +91,8 @@ export interface PageMarks {
 export interface PdfCalls {
   /** Does nothing but have the host start, as any call would. */
   start(): Promise<void>;
+  /** Frees the memory of a file that will not be named again. */
+  close(file: PdfFile): Promise<void>;
   pageCount(file: PdfFile): Promise<number>;
   pageSizes(file: PdfFile, firstPageNo: number, count: number): Promise<Size[]>;
   /** `page` and `area` are in whole pixels. */

@@ -7,6 +7,8 @@ import type { PdfFault, ShownPage } from '../protocol';
 import type { Pdfium } from './Pdfium';
 
 const PAGES_KEPT = 6;
+/** Opening costs more the more pages there are, so a long file is opened afresh only so many times in one pass. */
+const REOPEN = { afterPages: 64, timesAPass: 32 };
 const LOAD_ERRORS: Partial<Record<number, PdfFault>> = { 4: 'password', 5: 'unsupportedProtection' };
 /** Readers accept a header anywhere in this many bytes. */
 const HEADER_REACH = 1024;
@@ -16,10 +18,11 @@ const hasHeader = (bytes: Uint8Array): boolean =>
 
 /** A document in PDFium's memory, with its most recently used pages. */
 export class OpenPdf {
-  readonly handle: number;
+  handle: number;
   readonly pageCount: number;
   private readonly pointer: number;
   private readonly size: number;
+  private pagesLoaded = 0;
   private forms?: { info: number; handle: number };
   private readonly pages = new LRUCache<number, number>({
     max: PAGES_KEPT,
@@ -32,7 +35,7 @@ export class OpenPdf {
   constructor(
     readonly pdfium: Pdfium,
     bytes: Uint8Array,
-    password = '',
+    private readonly password = '',
   ) {
     const { api } = pdfium;
     this.size = bytes.length;
@@ -67,7 +70,19 @@ export class OpenPdf {
     if (!page) throw new Error('damaged');
     this.pdfium.api.FORM_OnAfterLoadPage(page, this.form);
     this.pages.set(pageNo, page);
+    this.pagesLoaded++;
     return page;
+  }
+
+  /**
+   * PDFium keeps every object that it has parsed, pictures included, until the document closes. This opens it afresh
+   * once many pages have been read, after which no earlier handle is valid.
+   */
+  shedParsed(): void {
+    if (this.pagesLoaded < Math.max(REOPEN.afterPages, this.pageCount / REOPEN.timesAPass)) return;
+    this.closeDocument();
+    this.handle = this.pdfium.api.FPDF_LoadMemDocument(this.pointer, this.size, this.password);
+    this.pagesLoaded = 0;
   }
 
   /** From points on the page as it is shown to the PDF's own coordinates. */
@@ -96,13 +111,18 @@ export class OpenPdf {
   }
 
   close(): void {
+    this.closeDocument();
+    this.pdfium.free(this.pointer);
+  }
+
+  private closeDocument(): void {
     const { api } = this.pdfium;
     this.pages.clear();
     if (this.forms) {
       api.PDFiumExt_ExitFormFillEnvironment(this.forms.handle);
       api.PDFiumExt_CloseFormFillInfo(this.forms.info);
     }
+    this.forms = undefined;
     if (this.handle) api.FPDF_CloseDocument(this.handle);
-    this.pdfium.free(this.pointer);
   }
 }

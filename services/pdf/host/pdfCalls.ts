@@ -18,6 +18,8 @@ import type { Surroundings } from './surroundings';
 /** The open notebook's file, and one that is being indexed. */
 const FILES_KEPT = 2;
 
+const keyOf = ({ uri, password = '' }: PdfFile): string => JSON.stringify([uri, password]);
+
 interface Export {
   readonly file: ExportFile;
   readonly source?: PdfFile;
@@ -25,16 +27,20 @@ interface Export {
   bytes?: Uint8Array;
 }
 
-/** The host's side of every call. Calls must not overlap, since one may close a file that another has open. */
-export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings): PdfCalls {
+/**
+ * The host's side of every call. Calls must not overlap, since one may close a file that another has open.
+ * `onSpent` says that this PDFium has grown for an export that is now over, and is best replaced.
+ */
+export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings, onSpent: () => void): PdfCalls {
   const files = new LRUCache<string, OpenPdf>({ max: FILES_KEPT, dispose: (pdf) => pdf.close() });
   const fonts = new FallbackFonts(pdfium);
   const exports = new Map<string, Export>();
 
-  async function open({ uri, password = '' }: PdfFile): Promise<OpenPdf> {
-    const key = JSON.stringify([uri, password]);
-    const pdf = files.get(key) ?? new OpenPdf(pdfium, await surroundings.load(uri), password);
-    files.set(key, pdf);
+  async function open(file: PdfFile): Promise<OpenPdf> {
+    const pdf =
+      files.get(keyOf(file)) ?? new OpenPdf(pdfium, await surroundings.load(file.uri), file.password);
+    files.set(keyOf(file), pdf);
+    pdf.shedParsed();
     return pdf;
   }
 
@@ -46,6 +52,7 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings): PdfCalls {
 
   return {
     start: async () => {},
+    close: async (file) => void files.delete(keyOf(file)),
     pageCount: async (file) => (await open(file)).pageCount,
     pageSizes: async (file, first, count) => pageSizes(await open(file), first, count, file.password),
     async render(file, page, area) {
@@ -87,6 +94,10 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings): PdfCalls {
     },
     readExport: async (exportId, start, end) =>
       exportNamed(exportId).bytes?.slice(start, end) ?? new Uint8Array(),
-    endExport: async (exportId) => void exports.delete(exportId),
+    async endExport(exportId) {
+      const source = exports.get(exportId)?.source;
+      exports.delete(exportId);
+      if (source && !exports.size) onSpent();
+    },
   };
 }

@@ -1,6 +1,6 @@
 import './importMeta';
 
-import type { PdfRequest } from '../protocol';
+import type { PdfReply, PdfRequest } from '../protocol';
 import { answerRequests } from './answerRequests';
 import { transcode } from './transcode';
 
@@ -14,4 +14,13 @@ const answer = answerRequests({
   transcode,
 });
 
-self.onmessage = async ({ data }: MessageEvent<PdfRequest>) => self.postMessage(await answer(data));
+/** A copy would leave a megabyte of garbage here for each tile, and a worker collects it only rarely. */
+function buffersOf({ result }: PdfReply): Transferable[] {
+  const bytes = result instanceof Object && 'pixels' in result ? result.pixels : result;
+  return bytes instanceof Uint8Array ? [bytes.buffer] : [];
+}
+
+self.onmessage = async ({ data }: MessageEvent<PdfRequest>) => {
+  const reply = await answer(data);
+  self.postMessage(reply, { transfer: buffersOf(reply) });
+};
