@@ -101,7 +101,7 @@ test("the phone's PDF host reads, renders and exports through messages alone", a
       origin: { x: 50, y: 450 },
     },
   ];
-  await ask('beginExport', 'job', { title: 'Course', source, pages: [shown] });
+  await ask('beginExport', 'job', { title: 'Course', source, pages: [{ ...shown, mayHaveMarks: true }] });
   await ask('addExportFont', 'job', 'lora', new Uint8Array(readFileSync(FONT)));
   await ask('markPage', 'job', 0, { ops, links: [] });
   const bytes = await ask('readExport', 'job', 0, await ask('finishExport', 'job'));

@@ -40,7 +40,8 @@ export const isMark = (red, green, blue) => red > 230 && green < 40 && blue > 23
 
 /** Exports `pages`, each with optional `ops` and `links`, and gives the result as a file. */
 export async function exported(source, pages) {
-  await ask('beginExport', 'test', { title: 'Test', source, pages });
+  const planned = pages.map((page) => ({ ...page, mayHaveMarks: !!page.ops }));
+  await ask('beginExport', 'test', { title: 'Test', source, pages: planned });
   for (const [index, { ops = [], links = [] }] of pages.entries()) {
     if (ops.length + links.length) await ask('markPage', 'test', index, { ops, links });
   }

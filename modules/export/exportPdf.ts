@@ -62,7 +62,7 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
     if (ops.length || links.length) await askHost('markPage', exportId, index, { ops, links });
   };
   try {
-    await askHost('beginExport', exportId, planOf(notebook.title, pages, source));
+    await askHost('beginExport', exportId, planOf(notebook.title, pages, worthReading, source));
     for (const [index, page] of pages.entries()) {
       if (signal.aborted) return;
       await markPage(page, index);
@@ -75,8 +75,18 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
   }
 }
 
-const planOf = (title: string, pages: readonly Page[], source?: PdfFile): ExportPlan => ({
+const planOf = (
+  title: string,
+  pages: readonly Page[],
+  marked: ReadonlySet<Id>,
+  source?: PdfFile,
+): ExportPlan => ({
   title,
   source,
-  pages: pages.map(({ width, height, pdfPageNo }) => ({ width, height, pageNo: pdfPageNo })),
+  pages: pages.map(({ id, width, height, pdfPageNo }) => ({
+    width,
+    height,
+    pageNo: pdfPageNo,
+    mayHaveMarks: marked.has(id),
+  })),
 });

@@ -74,7 +74,7 @@ export interface ExportPlan {
   readonly title: string;
   readonly source?: PdfFile;
   /** A page with a `pageNo` is that page of the source. */
-  readonly pages: readonly (Size & { readonly pageNo?: number })[];
+  readonly pages: readonly (Size & { readonly pageNo?: number; readonly mayHaveMarks: boolean })[];
 }
 
 export interface ExportLink {

@@ -4,6 +4,7 @@ import type { Matrix } from '@/engine/geometry/matrix';
 import { pageToPdf } from '@/engine/pdf/pageSpace';
 
 import type { PdfFault, ShownPage } from '../protocol';
+import { reframeDrawings } from './annotations';
 import type { Pdfium } from './Pdfium';
 
 const PAGES_KEPT = 6;
@@ -68,6 +69,7 @@ export class OpenPdf {
     if (page) return page;
     page = this.pdfium.api.FPDF_LoadPage(this.handle, pageNo - 1);
     if (!page) throw new Error('damaged');
+    reframeDrawings(this.pdfium, page);
     this.pdfium.api.FORM_OnAfterLoadPage(page, this.form);
     this.pages.set(pageNo, page);
     this.pagesLoaded++;

@@ -74,8 +74,9 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings, onSpent: ()
     locate: async (file, page, point) => mapPoint(invert((await open(file)).matrixOf(page)), point),
 
     async beginExport(exportId, plan) {
-      const { source } = plan;
-      const copy = source && (await plainCopy(await open(source), source.password));
+      const { source, pages } = plan;
+      const marked = pages.flatMap(({ pageNo, mayHaveMarks }) => (pageNo && mayHaveMarks ? pageNo : []));
+      const copy = source && (await plainCopy(await open(source), source.password, marked));
       const file = await ExportFile.begin(plan, copy, surroundings);
       exports.set(exportId, { file, source, protection: copy?.protection });
     },
@@ -88,7 +89,7 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings, onSpent: ()
     },
     async finishExport(exportId) {
       const job = exportNamed(exportId);
-      const plain = await job.file.finish();
+      const plain = job.file.finish();
       job.bytes = job.protection ? protect(pdfium, plain, job.protection) : plain;
       return job.bytes.length;
     },

@@ -23,8 +23,15 @@ function withPdf<Result>(pdf: OpenPdf, work: (pdf: OpenPdf) => Result): Result {
   }
 }
 
-/** PDFium does the decrypting, since pdf-lib's own corrupts AES-256 files. */
-export async function plainCopy(original: OpenPdf, password = ''): Promise<PlainCopy> {
+/**
+ * PDFium does the decrypting, since pdf-lib's own corrupts AES-256 files. On the pages in `shownPageNos`, annotations
+ * that have no look of their own get the one that the screen shows.
+ */
+export async function plainCopy(
+  original: OpenPdf,
+  password = '',
+  shownPageNos: readonly number[] = [],
+): Promise<PlainCopy> {
   const { api } = original.pdfium;
   const copy = new OpenPdf(original.pdfium, original.bytes.slice(), password);
   const { bytes, ...facts } = withPdf(copy, ({ handle, pageCount }) => {
@@ -35,6 +42,9 @@ export async function plainCopy(original: OpenPdf, password = ''): Promise<Plain
     const pageRefs = Array.from({ length: pageCount }, (_, index) =>
       PDFRef.of(api.EPDFDoc_GetPageObjectNumberByIndex(handle, index)),
     );
+    // Loading a page is what makes those looks.
+    for (const pageNo of shownPageNos)
+      if (api.EPDFPage_GetAnnotCountRaw(handle, pageNo - 1) > 0) copy.page(pageNo);
     return { protection, pageRefs, bytes: copy.save() };
   });
   const document = await PDFDocument.load(bytes, { updateMetadata: false, parseSpeed: ParseSpeeds.Fastest });

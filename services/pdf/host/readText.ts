@@ -3,10 +3,9 @@ import type { Rect } from '@/engine/geometry/rect';
 import type { PageText } from '@/engine/pdf/pageText';
 
 import type { ShownPage } from '../protocol';
+import { mapAnnotations, SUBTYPE } from './annotations';
 import type { OpenPdf } from './OpenPdf';
 
-const WIDGET = 20;
-const FREE_TEXT = 3;
 const AS_ON_SCREEN = 0;
 const MAX_CODE_POINT = 0x10ffff;
 /** PDFium marks a hyphen at a line's end with one of these, so leaving them out joins the word. */
@@ -26,15 +25,12 @@ function visitCharacters({ pdfium }: OpenPdf, page: number, visit: Visit): void 
   api.FPDFText_ClosePage(text);
 }
 
-function hasAnnotatedText({ pdfium: { api } }: OpenPdf, page: number): boolean {
-  for (let at = 0, count = api.FPDFPage_GetAnnotCount(page); at < count; at++) {
-    const annotation = api.FPDFPage_GetAnnot(page, at);
-    const subtype = api.FPDFAnnot_GetSubtype(annotation);
-    api.FPDFPage_CloseAnnot(annotation);
-    if (subtype === FREE_TEXT || subtype === WIDGET) return true;
-  }
-  return false;
-}
+const hasAnnotatedText = ({ pdfium }: OpenPdf, page: number): boolean =>
+  mapAnnotations(
+    pdfium,
+    page,
+    (subtype) => subtype === SUBTYPE.freeText || subtype === SUBTYPE.widget,
+  ).includes(true);
 
 /** PDFium reads only a page's content, so form fields and typed comments are first merged into a copy's. */
 function visitFlattened(pdf: OpenPdf, pageNo: number, visit: Visit): void {

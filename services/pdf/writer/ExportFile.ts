@@ -1,21 +1,20 @@
-import { PDFDocument, PDFHeader, PDFHexString, PDFStreamWriter, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFHeader, PDFHexString, type PDFRef } from '@cantoo/pdf-lib';
 
 import { mapRect, type Matrix } from '@/engine/geometry/matrix';
 
 import type { PlainCopy } from '../host/plainCopy';
 import type { Surroundings } from '../host/surroundings';
 import type { ExportLink, ExportOp, ExportPlan, PageMarks } from '../protocol';
+import { dropMadeLooks } from './appearance';
 import { ContentWriter } from './ContentWriter';
-import { takeCoveredFields } from './coveredFields';
+import { takeCoveredAnnotations } from './coveredAnnotations';
 import { dropPages, pruneForm } from './dropPages';
 import { Embedder } from './Embedder';
 import { collectGarbage, copyOf, dictAt, itemsAt, update } from './objects';
 import { arrangePages, type OutputPage } from './pageTree';
 import { pruneResources } from './pruneResources';
+import { serialize } from './serialize';
 import { hex, matrixSyntax } from './syntax';
-
-/** Far more than pdf-lib's default, with which a file of many small objects grows by a quarter. */
-const OBJECTS_A_STREAM = 1000;
 
 /** An address in a PDF is ASCII, and in hex its brackets need no escaping. */
 const asciiUri = (url: string): PDFHexString =>
@@ -57,15 +56,16 @@ export class ExportFile {
       update(dict, { Annots: [...itemsAt(dict, 'Annots'), ...links.map((link) => this.link(link, matrix))] });
   }
 
-  async finish(): Promise<Uint8Array> {
+  finish(): Uint8Array {
     const { context, catalog } = this.document;
     this.embedder.writeFonts();
+    this.pages.forEach(({ dict }, at) => this.plan.pages[at].mayHaveMarks && dropMadeLooks(dict));
     const hasDropped = this.source && dropPages(catalog, this.source.pageRefs, this.pages);
     pruneForm(catalog, this.pages);
     collectGarbage(context, hasDropped ? pruneResources : undefined);
     // Blend modes and object streams need a later version than an old source may state.
     if (context.header.getVersionString() < '1.7') context.header = PDFHeader.forVersion(1, 7);
-    return PDFStreamWriter.forContext(context, Infinity, true, OBJECTS_A_STREAM).serializeToBuffer();
+    return serialize(context);
   }
 
   /** The marks are a form with its own resources, so that no name of theirs can clash with the page's. */
@@ -84,8 +84,8 @@ export class ExportFile {
     );
     const Resources = copyOf(context, dictAt(dict, 'Resources'));
     const XObject = copyOf(context, dictAt(Resources, 'XObject'));
-    const fields = takeCoveredFields(dict, ops, matrix);
-    const placings = [...fields, { form: marks, matrix }].map((placed, at) => {
+    const covered = takeCoveredAnnotations(dict, ops, matrix);
+    const placings = [...covered, { form: marks, matrix }].map((placed, at) => {
       const name = `Marks${marks.objectNumber}_${at}`;
       update(XObject, { [name]: placed.form });
       return `q ${matrixSyntax(placed.matrix)} cm /${name} Do Q`;
