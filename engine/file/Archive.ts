@@ -1,18 +1,24 @@
 import CRC32 from 'crc-32';
-import JSZip, { type JSZipObject, type JSZipStreamHelper } from 'jszip';
+import { Inflate } from 'fflate';
+import JSZip, { type JSZipObject } from 'jszip';
 import { prettifyError, ZodError, type ZodType } from 'zod';
 
 import { FILE_LIMITS } from '@/constants/limits';
 
 import { FileRefusal } from './FileRefusal';
-import { drain } from './zipStream';
+import { inSlices, paceByTurns } from './slices';
 
-/** What JSZip has but does not declare. An empty entry has no sizes. */
+/** What JSZip has but does not declare. An empty entry has none of it. */
 interface Entry extends JSZipObject {
-  readonly _data: { readonly uncompressedSize?: number; readonly crc32?: number };
-  internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array>;
+  readonly _data: {
+    readonly uncompressedSize?: number;
+    readonly crc32?: number;
+    readonly compression?: { readonly magic: string };
+    readonly compressedContent?: Uint8Array;
+  };
 }
 
+const DEFLATED = '\x08\x00';
 const MANIFEST = /^(?!__MACOSX\/)(.*\/)?manifest\.json$/;
 const DETAIL_LENGTH = 160;
 
@@ -37,6 +43,8 @@ export async function inEntry<Result>(name: string, read: () => Result | Promise
 
 /** The entries of a notebook's zip, wherever in it the manifest lies, each checked as it is read. */
 export class Archive {
+  private readonly pace = paceByTurns();
+
   private constructor(private readonly entries: Map<string, Entry>) {}
 
   static async open(bytes: Uint8Array): Promise<Archive> {
@@ -70,12 +78,21 @@ export class Archive {
       const bytes = new Uint8Array(sizeOf(entry));
       let filled = 0;
       let checksum = 0;
-      await drain(entry.internalStream('uint8array'), (chunk) => {
+      const take = (chunk: Uint8Array): void => {
         bytes.set(chunk, filled);
         filled += chunk.length;
         checksum = CRC32.buf(chunk, checksum);
-      });
-      if (checksum !== (entry._data.crc32 ?? 0)) throw new Error('wrong checksum');
+      };
+      const { compression, compressedContent = new Uint8Array(), crc32 = 0 } = entry._data;
+      // JSZip's own streams take several turns of the event loop for each entry, however small.
+      const inflate = compression?.magic === DEFLATED ? new Inflate(take) : undefined;
+      await inSlices(
+        compressedContent,
+        this.pace,
+        inflate ? (slice, isLast) => inflate.push(slice, isLast) : take,
+      );
+      if (filled < bytes.length) throw new Error('cut short');
+      if (checksum !== crc32) throw new Error('wrong checksum');
       return bytes;
     });
   }

@@ -1,5 +1,3 @@
-import JSZip, { type JSZipObject } from 'jszip';
-
 import type { Asset } from '../model/asset';
 import type { Font } from '../model/font';
 import type { Id } from '../model/ids';
@@ -7,7 +5,8 @@ import { objectToJson } from '../objects/json';
 import { byStackOrder } from '../objects/operations';
 import type { NotebookContents } from './contents';
 import { objectsEntry, SCHEMA_VERSION } from './schemas';
-import { drain } from './zipStream';
+import { paceByTurns, type Pace } from './slices';
+import { pack, ZipWriter, type PackedEntry } from './ZipWriter';
 
 export interface Attachments {
   readonly assets: readonly Asset[];
@@ -18,95 +17,72 @@ export interface Attachments {
 
 /** One page's compressed objects. An empty page has no entry. */
 export interface PackedPage {
-  readonly entry?: JSZipObject;
-  readonly bytes: number;
+  readonly entry?: PackedEntry;
 }
 
 interface Economies {
-  /** Awaited between pieces of work. */
-  pace?(): Promise<void>;
+  readonly pace?: Pace;
   /** May give an earlier result of `pack` for a page that has not changed. */
   reuse?(pageId: Id, pack: () => Promise<PackedPage>): Promise<PackedPage>;
 }
 
-const DEFLATED = { compression: 'DEFLATE', compressionOptions: { level: 3 }, createFolders: false } as const;
-
 const isoTime = (time: number): string => new Date(time).toISOString();
-
-async function generate(zip: JSZip, pace?: Economies['pace']): Promise<Uint8Array[]> {
-  const chunks: Uint8Array[] = [];
-  await drain(
-    zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' }),
-    (chunk) => chunks.push(chunk),
-    pace,
-  );
-  return chunks;
-}
-
-/** JSZip holds every entry until the end, so each page is compressed by itself first, and then only copied. */
-async function compressedEntry(name: string, json: unknown): Promise<PackedPage> {
-  const alone = await new JSZip()
-    .file(name, JSON.stringify(json), DEFLATED)
-    .generateAsync({ type: 'uint8array' });
-  await new Promise((resolve) => setTimeout(resolve));
-  return { entry: (await JSZip.loadAsync(alone)).files[name], bytes: alone.length };
-}
 
 /** `attachments` is asked for once every page has been read, when it is known what they use. */
 export async function writeNotebookFile(
   { notebook, pages, objectsOf }: NotebookContents,
   attachments: () => Promise<Attachments>,
-  { pace, reuse = (_, pack) => pack() }: Economies = {},
+  { pace, reuse = (_, packPage) => packPage() }: Economies = {},
 ): Promise<Uint8Array[]> {
-  const zip = new JSZip();
-  const addJson = (name: string, json: unknown): JSZip => zip.file(name, JSON.stringify(json), DEFLATED);
+  const zip = new ZipWriter();
+  const turn = paceByTurns(pace);
+  const packJson = (json: unknown): Promise<PackedEntry> =>
+    pack(new TextEncoder().encode(JSON.stringify(json)), 'deflated', turn);
+  const addJson = async (name: string, json: unknown): Promise<void> => zip.add(name, await packJson(json));
   const { id, title, coverColor, paperDefault, pageSize, sourcePdfAssetId, createdAt, updatedAt } = notebook;
 
-  addJson('manifest.json', { schemaVersion: `${SCHEMA_VERSION.major}.${SCHEMA_VERSION.minor}` });
-  addJson('notebook.json', {
+  await addJson('manifest.json', { schemaVersion: `${SCHEMA_VERSION.major}.${SCHEMA_VERSION.minor}` });
+  await addJson('notebook.json', {
     ...{ id, title, coverColor, paperDefault, pageSize, sourcePdfAssetId },
     createdAt: isoTime(createdAt),
     updatedAt: isoTime(updatedAt),
   });
+  const withObjects = new Set<Id>();
   for (const page of pages) {
-    const name = objectsEntry(page.id);
+    await turn();
     const { entry } = await reuse(page.id, async () => {
       await pace?.();
       const objects = [...(await objectsOf(page.id))].sort(byStackOrder);
-      return objects.length ? compressedEntry(name, objects.map(objectToJson)) : { bytes: 0 };
+      return objects.length ? { entry: await packJson(objects.map(objectToJson)) } : {};
     });
-    if (entry) zip.files[name] = entry;
+    if (!entry) continue;
+    zip.add(objectsEntry(page.id), entry);
+    withObjects.add(page.id);
   }
-  addJson(
+  await addJson(
     'pages.json',
     pages.map(({ order: _, ...page }, index) => ({
       ...page,
       notebookId: id,
       index,
-      hasObjects: objectsEntry(page.id) in zip.files,
+      hasObjects: withObjects.has(page.id),
       updatedAt: isoTime(page.updatedAt),
     })),
   );
 
   const { assets, fonts, assetBytes } = await attachments();
   if (fonts.length)
-    addJson(
+    await addJson(
       'fonts.json',
       fonts.map(({ id, family, assetId, faceIndex }) => ({ id, family, assetId, faceIndex })),
     );
   if (assets.length)
-    addJson(
+    await addJson(
       'assets.json',
       assets.map(({ hash, ...asset }) => ({ ...asset, remoteKey: hash })),
     );
-  if (assetBytes) {
-    for (const asset of assets) {
-      zip.file(`assets/${asset.id}`, await assetBytes(asset.id), {
-        compression: 'STORE',
-        createFolders: false,
-      });
-    }
-  }
-  await pace?.();
-  return generate(zip, pace);
+  if (assetBytes)
+    for (const asset of assets)
+      zip.add(`assets/${asset.id}`, await pack(await assetBytes(asset.id), 'stored', turn));
+  return zip.finish();
 }

@@ -9,7 +9,7 @@ import { CHUNK_BYTES, type Chunks } from '@/services/files/types';
 import { askHost } from '@/services/pdf/askHost';
 import type { ExportPlan, PdfFile } from '@/services/pdf/protocol';
 import { storedPdf } from '@/services/pdf/storedPdfs';
-import { pagesWithObjects } from '@/services/storage/barePages';
+import { pagesWorthReading } from '@/services/storage/barePages';
 
 import { OpConverter } from './OpConverter';
 
@@ -38,9 +38,7 @@ export async function exportPdf(document: NotebookDocument, job: PdfExport): Pro
   const source = notebook.sourcePdfAssetId ? await storedPdf(notebook.sourcePdfAssetId) : undefined;
   if (source) await measurePages(document, source);
   const pages = job.pageIds.flatMap((id) => document.page(id) ?? []);
-  // A page with unsaved edits is in memory. Those are listed first, in case it is saved and let go meanwhile.
-  const inMemory = job.pageIds.filter((id) => document.content(id));
-  const worthReading = new Set([...inMemory, ...(await pagesWithObjects(notebook.id))]);
+  const worthReading = await pagesWorthReading(document);
   const exportId = newId();
   const converter = new OpConverter(exportId);
 

@@ -6,6 +6,7 @@ import { writeNotebookFile } from '@/engine/file/writeNotebookFile';
 import { referencesOf } from '@/engine/objects/operations';
 import { outsideFiles } from '@/services/files/outsideFiles';
 import { readAssetBytes } from '@/services/storage/assets';
+import { pagesWorthReading } from '@/services/storage/barePages';
 
 import { attachmentsOf, type Reference } from './attachments';
 
@@ -17,11 +18,13 @@ export const fileNameFor = (title: string, extension: string): string =>
 export async function shareNotebookFile(document: NotebookDocument): Promise<void> {
   const notebook = document.notebook.get();
   const used: Reference[] = [];
+  const worthReading = await pagesWorthReading(document);
   const chunks = await writeNotebookFile(
     {
       notebook,
       pages: document.pages.get(),
       async objectsOf(pageId) {
+        if (!worthReading.has(pageId)) return [];
         const objects = await document.withPages([pageId], ([content]) => content.all());
         for (const object of objects) used.push(...referencesOf(object));
         return objects;

@@ -5,6 +5,7 @@ import { idSchema } from '@/engine/api/fields';
 import type { NotebookContents } from '@/engine/file/contents';
 import { FileRefusal } from '@/engine/file/FileRefusal';
 import { readNotebookFile } from '@/engine/file/readNotebookFile';
+import type { Pace } from '@/engine/file/slices';
 import { writeNotebookFile, type PackedPage } from '@/engine/file/writeNotebookFile';
 import type { Asset } from '@/engine/model/asset';
 import type { Id } from '@/engine/model/ids';
@@ -14,12 +15,9 @@ import { readPageStamps, readReferences } from '@/services/storage/syncRecords';
 
 import { adoptAttachments, attachmentsOf } from './attachments';
 
-/** Awaited between pieces of work, which so can be held back. */
-type Pace = () => Promise<void>;
-
 const packedPages = new LRUCache<string, PackedPage>({
   maxSize: PACKED_PAGES_BYTES,
-  sizeCalculation: ({ bytes }) => bytes + 1,
+  sizeCalculation: ({ entry }) => entry?.chunks.reduce((sum, { length }) => sum + length, 1) ?? 1,
 });
 
 function joined(chunks: readonly Uint8Array[]): Uint8Array {

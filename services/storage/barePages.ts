@@ -1,3 +1,4 @@
+import type { NotebookDocument } from '@/engine/document/NotebookDocument';
 import type { NotebookContents } from '@/engine/file/contents';
 import type { Id } from '@/engine/model/ids';
 
@@ -19,12 +20,18 @@ export async function storeBareNotebook({
   notebookStored.emit(notebook.id);
 }
 
-export async function pagesWithObjects(notebookId: Id): Promise<Id[]> {
+/** The pages of an open notebook that may hold objects. */
+export async function pagesWorthReading(document: NotebookDocument): Promise<Set<Id>> {
+  const pageIds = document.pages.get().map(({ id }) => id);
+  // A page with unsaved edits is in memory. Those are listed first, in case it is saved and let go meanwhile.
+  const inMemory = pageIds.filter((id) => document.content(id));
+  // What is all in memory can be rescued from a database that has failed.
+  if (inMemory.length === pageIds.length) return new Set(inMemory);
   const rows = await query((database) =>
     database.getAllAsync<{ id: Id }>(
       'SELECT id FROM pages WHERE notebook_id = ? AND EXISTS (SELECT 1 FROM objects WHERE page_key = pages.key)',
-      [notebookId],
+      [document.notebook.get().id],
     ),
   );
-  return rows.map(({ id }) => id);
+  return new Set([...inMemory, ...rows.map(({ id }) => id)]);
 }

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import fc from 'fast-check';
 import JSZip from 'jszip';
 
@@ -66,6 +68,26 @@ test.each([
   ['a later minor version', (name, text) => [name, text.replace('"1.0"', '"1.7","future":1')]],
 ])('a file with %s opens alike', async (_, change, extra = {}) => {
   expect(await readWhole(await rezipped(change, extra))).toEqual(WHOLE);
+});
+
+test('entries of many slices, and empty ones, come back whole here and in another reader', async () => {
+  const points = Array.from({ length: 20_000 }, (_, at) => [at % 500, (at * at) % 700]);
+  const long = aStroke(pages[0].id, points);
+  const bytesOf = { noise: new Uint8Array(randomBytes(100_000)), empty: new Uint8Array() };
+  const assets = Object.keys(bytesOf).map((id) => ({ id, kind: 'audio', mime: 'audio/mp4' }));
+  const bytes = Buffer.concat(
+    await writeNotebookFile({ notebook, pages: [pages[0]], objectsOf: async () => [long] }, async () => ({
+      assets,
+      fonts: [],
+      assetBytes: async (id) => bytesOf[id],
+    })),
+  );
+  const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  const stored = await zip.generateAsync({ type: 'uint8array', compression: 'STORE' });
+  for (const file of [await readNotebookFile(bytes), await readNotebookFile(stored)]) {
+    expect(await file.objectsOf(pages[0].id)).toEqual([long]);
+    for (const { id } of assets) expect(await file.assetBytes(id)).toEqual(bytesOf[id]);
+  }
 });
 
 test('nulls stand for fields that are left out', async () => {
