@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputChangeEvent } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View, type TextInputChangeEvent } from 'react-native';
 
 import type { Range } from '@/engine/text/boundaries';
 import { rangeOf } from '@/engine/text/editing';
@@ -15,7 +15,12 @@ export function KeyField({ session, label, caret }: KeyFieldProps): ReactElement
   const field = useRef<TextInput>(null);
   const fieldRange = useRef<Range>({ start: 0, end: 0 });
   const editing = useWatched(session.state);
-  useSignal(session.wantsKeys, () => session.state.get() && field.current?.focus());
+  useSignal(session.wantsKeys, () => {
+    if (!session.state.get()) return;
+    // Android's Back hides the keyboard and leaves the focus, and React Native will not focus a field twice.
+    if (Platform.OS === 'android' && !Keyboard.isVisible()) field.current?.blur();
+    field.current?.focus();
+  });
 
   // React Native rewrites the text only when `value` differs from what was typed. The selection is treated alike.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 
 import { rectAt } from '@/engine/geometry/rect';
 import { flowOf } from '@/engine/text/boxFlow';
@@ -103,3 +103,17 @@ test("a phone's keyboard composes, corrects and selects through the field that a
   // Only starting the list moved the field's caret: doing so while typing would end a composition.
   expect(setSelection.mock.calls).toEqual([[0, 0]]);
 });
+
+test.each([true, false])(
+  'a tap brings back a keyboard that Back has hidden (showing: %s)',
+  async (isShowing) => {
+    const box = await aTextBox();
+    render(<KeyField session={box.session} label="Text box" onTravel={() => {}} />);
+    const calls = [];
+    TextInput.prototype.blur = () => calls.push('blur');
+    TextInput.prototype.focus = () => calls.push('focus');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isShowing);
+    box.session.wantsKeys.emit();
+    expect(calls).toEqual(Platform.OS === 'android' && !isShowing ? ['blur', 'focus'] : ['focus']);
+  },
+);
