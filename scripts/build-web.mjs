@@ -82,10 +82,15 @@ const writeOfflineCache = () =>
     sourcemap: false,
   });
 
-/** PDFium's licence must go with every copy of it. */
+/** PDFium's licence and the fonts' must go with every copy of them. */
 function copyLicences() {
   const pdfium = 'node_modules/@embedpdf/pdfium/LICENSE.pdfium';
   writeFileSync(`${OUTPUT}/LICENSE.pdfium.txt`, readFileSync(pdfium));
+  const fonts = 'node_modules/@expo-google-fonts';
+  const notices = readdirSync(fonts).map(
+    (family) => `# ${family}\n\n${readFileSync(`${fonts}/${family}/LICENSE_FONT`, 'utf8')}`,
+  );
+  writeFileSync(`${OUTPUT}/LICENSE.fonts.txt`, notices.join('\n\n'));
 }
 
 async function compress(path) {
