@@ -40,6 +40,10 @@ async function createFramework(settings: Settings): Promise<Api> {
   app.addHook('onRequest', async (_, reply) => {
     reply.headers({ 'x-content-type-options': 'nosniff', 'x-frame-options': 'SAMEORIGIN' });
   });
+  // Closing ends only the connections that are idle then. One that was busy would be kept alive, and hold it up.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   await app.register(fastifyCookie);
   await app.register(fastifyCors, {
     origin: settings.ALLOWED_ORIGINS,

@@ -24,7 +24,7 @@ export async function aServer(t, settings = {}, packageRoot = aFolder()) {
   );
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
   t.after(() => {
-    // A download that is only just ending is not idle yet, and its connection would be kept alive.
+    // A test that fails may leave a transfer open.
     app.server.closeAllConnections();
     return app.close();
   });
@@ -32,7 +32,7 @@ export async function aServer(t, settings = {}, packageRoot = aFolder()) {
     readdirSync(join(context.settings.DATA_DIR, 'files'), { recursive: true, withFileTypes: true }).filter(
       (entry) => entry.isFile(),
     );
-  return { url, context, storedFiles };
+  return { app, url, context, storedFiles };
 }
 
 export function aCaller(url, token?) {

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -112,4 +115,19 @@ test('a server killed during uploads loses nothing that it acknowledged', async 
     assert.equal((await returned.bytes(`GET /notebooks/${id}`)).length, bytes);
   }
   assert.deepEqual(await second.stop(), [0, null]);
+});
+
+test('a server that closes during a download finishes it, and then keeps no connection alive', async (t) => {
+  const { app, url } = await aServer(t);
+  app.server.keepAliveTimeout = 0;
+  const user = await aUser(url);
+  const { key, bytes } = await anAsset(user, 32 * 1024 * 1024);
+  const socket = connect(app.server.address().port, '127.0.0.1');
+  socket.write(`GET /assets/${key} HTTP/1.1\r\nHost: x\r\nAuthorization: Bearer ${user.token}\r\n\r\n`);
+  await once(socket, 'readable');
+  const closed = app.close();
+  while (app.server.listening) await sleep(1);
+  // This ends only when the server hangs up.
+  assert((await buffer(socket)).subarray(-bytes.length).equals(bytes));
+  await closed;
 });
