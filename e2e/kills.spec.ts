@@ -10,10 +10,12 @@ import { register } from './support/account';
 import { createNotebook, expect, press, test } from './support/app';
 
 const KILLS = Number(process.env.KILLS ?? 5);
+const IS_LONG = !!process.env.KILLS;
 const SEED = Number(process.env.KILL_SEED ?? 1);
 /** The promise is one second. The short run allows more, since it must pass on a machine that stalls. */
-const SAVED_WITHIN_MS = process.env.KILLS ? 1000 : 4000;
-const FIRST_SPAN_MS = 1000;
+const SAVED_WITHIN_MS = IS_LONG ? 1000 : 4000;
+/** A long run first lets each activity finish, to learn how long it takes. */
+const FIRST_SPAN_MS = IS_LONG ? undefined : 1500;
 
 async function furnish(device, baseURL) {
   await device.start({ offline: false });
@@ -36,17 +38,17 @@ async function furnish(device, baseURL) {
   return { cloud, library };
 }
 
-/** Gives the time of the kill, and how long `run` took if it ended before that. */
-async function killDuring(device, run, delay) {
+/** Kills after `delay`, or without one as soon as `run` ends. Gives the time, and how long `run` took if it ended. */
+async function killDuring(device, run, delay?) {
   const began = Date.now();
   let took;
   const running = run().then(() => (took = Date.now() - began));
-  const moment = sleep(delay);
+  const moment = delay === undefined ? running : sleep(delay);
   await Promise.race([moment, running.then(() => moment)]);
-  const killedAt = Date.now();
+  const kill = { killedAt: Date.now(), after: Date.now() - began, took };
   await device.kill();
   await running.catch(() => {});
-  return { killedAt, took };
+  return kill;
 }
 
 async function expectInStep({ device, cloud, library }, title) {
@@ -93,17 +95,17 @@ test('killed at random moments, the app loses nothing and syncs on', async ({
         title: `Round ${String(round).padStart(4, '0')}`,
       });
       const span = spans.get(name) ?? FIRST_SPAN_MS;
-      const delay = Math.round(isEndless ? SAVED_WITHIN_MS + share * 2000 : share * span);
-      const { killedAt, took } = await killDuring(device, run, delay);
-      spans.set(name, took ? took * 1.2 : Math.max(span, delay * 1.5));
+      const delay = isEndless ? SAVED_WITHIN_MS + share * 2000 : span && share * span;
+      const { killedAt, after, took } = await killDuring(device, run, delay);
+      if (took) spans.set(name, took * 1.2);
 
       await device.start({ offline: true });
       const held = (await (await device.cards(title)).count()) ? await device.read(title) : undefined;
       const allowed = mayHold(killedAt - SAVED_WITHIN_MS);
       const outcome = allowed.findLastIndex((state) => isDeepStrictEqual(state, held));
-      const story = `Kill ${round + 1}, ${delay} ms into ${name}${took ? ' (just done)' : ''}`;
+      const story = `Kill ${round + 1}, ${after} ms into ${name}${took ? ' (just done)' : ''}`;
       if (outcome < 0) expect(held, story).toEqual(allowed[0]);
-      if (process.env.KILLS) console.log(`${story}: allowed state ${outcome + 1} of ${allowed.length}`);
+      if (IS_LONG) console.log(`${story}: allowed state ${outcome + 1} of ${allowed.length}`);
 
       if (held) library.set(title, settled ?? held);
       await expectInStep(world, title);
