@@ -2,7 +2,7 @@ import { Watched } from '@/engine/events';
 import { i18n } from '@/services/i18n';
 import { isStorageFull } from '@/services/storage/isStorageFull';
 
-export interface Notice {
+interface Notice {
   readonly message: string;
   /** An error stays until it is dismissed. */
   readonly isError?: boolean;

@@ -3,7 +3,7 @@ import type { Id } from '@/engine/model/ids';
 export type CallKind = 'audio' | 'video';
 
 /** Audio and video calls among a session's members. The server only relays their signalling. */
-export interface CallService {
+interface CallService {
   join(sessionId: Id, kind: CallKind): Promise<'joined' | 'unavailable'>;
   leave(): Promise<void>;
   mute(muted: boolean): Promise<void>;

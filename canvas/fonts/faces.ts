@@ -31,7 +31,7 @@ export const bundledFaces = (id: FallbackId): FaceSource[] =>
     bytes: () => bundledBytes(file),
   }));
 
-export const importedFace = ({ id, weight, italic, assetId, faceIndex }: StoredFace): FaceSource => ({
+const importedFace = ({ id, weight, italic, assetId, faceIndex }: StoredFace): FaceSource => ({
   key: `face-${id}`,
   weight,
   italic,

@@ -6,13 +6,13 @@ import { chooseFace } from '@/engine/fonts/families';
 import { bundledFaces, facesOf, type FaceSource } from './faces';
 import { Typeface, typefaceOf } from './typefaces';
 
-export interface WantedFont {
+interface WantedFont {
   readonly fontId: string | null;
   readonly bold?: boolean;
   readonly italic?: boolean;
 }
 
-export interface RunFace {
+interface RunFace {
   /** Its `key` is its family name in `fontProvider`. */
   readonly source: FaceSource;
   readonly typeface: Typeface;
@@ -21,13 +21,13 @@ export interface RunFace {
   readonly fakeItalic: boolean;
 }
 
-export interface FontRun {
+interface FontRun {
   readonly start: number;
   end: number;
   readonly face: RunFace;
 }
 
-export interface FontRuns {
+interface FontRuns {
   /** None until some face is loaded. Empty text has one empty run, for its line's height. */
   readonly runs: readonly FontRun[];
   /** While this is set, the runs are provisional. */

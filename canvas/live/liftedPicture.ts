@@ -11,7 +11,7 @@ import { TilePlane } from '../tiles/TilePlane';
 /** The longest side, in pixels. A larger selection is a little soft while it moves. */
 const MOST_PIXELS = 2048;
 
-export interface LiftedPicture {
+interface LiftedPicture {
   place(matrix: Matrix): void;
   dispose(): void;
 }

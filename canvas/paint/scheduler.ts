@@ -3,7 +3,7 @@ import { unstable_NormalPriority, unstable_scheduleCallback } from 'scheduler';
 /** Work that yields wherever it can pause, or yields a promise to wait for. */
 export type Steps = Generator<Promise<unknown> | void, void>;
 
-export interface PaintJob {
+interface PaintJob {
   /** Lower goes first. From `BACKGROUND` up, a job is for something out of sight. */
   readonly priority: number;
   readonly steps: Steps;

@@ -15,7 +15,7 @@ import { LRUCache } from 'lru-cache';
 import type { WordOp } from '@/engine/text/positioned';
 import type { Run, Shaper, Word } from '@/engine/text/shaper';
 
-export interface FontSupply extends Pick<Shaper, 'faces' | 'missing'> {
+interface FontSupply extends Pick<Shaper, 'faces' | 'missing'> {
   /** Knows every face that `faces` gives, under its `family`. */
   readonly provider: SkTypefaceFontProvider;
 }

@@ -1,5 +1,6 @@
 import type { DrawOp } from '@/engine/drawing/ops';
 import { intersection, union, type Rect } from '@/engine/geometry/rect';
+import { sleep } from '@/engine/sleep';
 
 import type { Bitmap, Plane } from '../display/display';
 import type { Drawings } from '../paint/pageDrawings';
@@ -77,7 +78,7 @@ export class Tile {
 
   private *catchUp(): Steps {
     const { gatherMs } = this.owner;
-    if (gatherMs && !this.isBlank) yield new Promise((resolve) => setTimeout(resolve, gatherMs));
+    if (gatherMs && !this.isBlank) yield sleep(gatherMs);
     try {
       while (this.dirty || this.additions.length) {
         // Additions go first: a repaint that starts later includes them, and must not be painted over again.

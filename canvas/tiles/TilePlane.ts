@@ -12,7 +12,7 @@ import { Tile, type TileOwner } from './Tile';
 
 export const TILE_PIXELS = 512;
 
-export interface TileSource {
+interface TileSource {
   /** The part of the page that has pixels at all. */
   readonly bounds: Rect;
   /** Orders this plane's tiles among others at the same place. */

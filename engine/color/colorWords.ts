@@ -17,7 +17,7 @@ const HUES = [
   [361, 'red'],
 ] as const;
 
-export interface ColorWords {
+interface ColorWords {
   readonly hue: (typeof HUES)[number][1] | 'brown' | 'black' | 'gray' | 'white';
   readonly shade: 'pale' | 'light' | 'plain' | 'muted' | 'dark';
 }

@@ -7,7 +7,7 @@ import { ChangeSum } from './ChangeSum';
 /** Edits in a row that carry the same key are undone together. Any fresh object will do as one. */
 export type StepKey = object;
 
-export interface Step {
+interface Step {
   readonly key?: StepKey;
   readonly sum: ChangeSum;
 }

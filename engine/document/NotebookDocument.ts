@@ -8,7 +8,7 @@ import { editTo, pagesNeededBy, type Change, type Edit, type Origin, type Revisi
 import { History, type StepKey } from './History';
 import { PageContent } from './PageContent';
 
-export type ObjectLoader = (pageId: Id) => Promise<readonly CanvasObject[]>;
+type ObjectLoader = (pageId: Id) => Promise<readonly CanvasObject[]>;
 
 /** The one rule for locks: a locked object takes no edit but a change of the lock itself. */
 function allowedByLock({ before, after }: Revision<CanvasObject>): Revision<CanvasObject> | undefined {

@@ -31,10 +31,6 @@ export class PageContent {
     this.index.load(objects.map((object) => this.remember(object)));
   }
 
-  get size(): number {
-    return this.entries.size;
-  }
-
   /** The `z` that puts a new object above all others. */
   get nextZ(): number {
     return this.highestZ + 1;

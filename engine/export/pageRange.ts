@@ -1,8 +1,8 @@
 import { PAGE_RANGE_MAX_LENGTH } from '@/constants/pdf';
 
-export type RangeFault = 'empty' | 'unreadable' | 'outside' | 'backwards';
+type RangeFault = 'empty' | 'unreadable' | 'outside' | 'backwards';
 
-export type PageRange = { readonly numbers: number[] } | { readonly fault: RangeFault };
+type PageRange = { readonly numbers: number[] } | { readonly fault: RangeFault };
 
 const PART = /^(\d*)(-?)(\d*)$/;
 

@@ -1,6 +1,6 @@
 export const FONT_BYTES_MAX = 64 * 1024 * 1024;
 
-export type FontProblem = 'notAFont' | 'webFont' | 'damaged' | 'tooLarge';
+type FontProblem = 'notAFont' | 'webFont' | 'damaged' | 'tooLarge';
 
 export class FontRefusal extends Error {
   constructor(readonly problem: FontProblem) {

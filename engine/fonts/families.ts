@@ -44,7 +44,7 @@ export function freeFamilyName(
 
 const BOLD_FROM = 600;
 
-export interface FaceChoice<Face> {
+interface FaceChoice<Face> {
   readonly face: Face;
   readonly fakeBold: boolean;
   readonly fakeItalic: boolean;

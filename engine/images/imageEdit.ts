@@ -18,7 +18,7 @@ export interface Keying {
 }
 
 /** Each from -1 to 1. */
-export interface Tones {
+interface Tones {
   readonly brightness: number;
   readonly contrast: number;
   readonly saturation: number;

@@ -27,7 +27,7 @@ export interface InkStyle {
 }
 
 /** Shows as the paper's own ink colour, so that it is readable on light and dark paper alike. */
-export const DEFAULT_INK = PAPER_TONES.white.ink;
+const DEFAULT_INK = PAPER_TONES.white.ink;
 export const HIGHLIGHT_OPACITY = 0.5;
 
 export const BALLPOINT: InkStyle = {

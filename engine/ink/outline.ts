@@ -9,7 +9,7 @@ import { Ribbon } from './Ribbon';
 const FLAT_NIB_STEPS = 5;
 
 /** A stretch of a centre line between two fractional point indexes, and how far along its stroke that begins. */
-export interface Stretch {
+interface Stretch {
   readonly from: number;
   readonly to: number;
   readonly travelled: number;

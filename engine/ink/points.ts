@@ -16,7 +16,7 @@ export const STEPS_PER_UNIT: readonly number[] = [100, 100, 100, 1, 1];
 export const onGrid = (value: number, channel: number): number =>
   Math.round(value * STEPS_PER_UNIT[channel]) / STEPS_PER_UNIT[channel] + 0;
 
-export interface PlacedPoints {
+interface PlacedPoints {
   readonly x: number;
   readonly y: number;
   readonly w: number;

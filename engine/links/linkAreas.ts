@@ -10,8 +10,8 @@ import { safeUrl } from '../pdf/safeUrl';
 import { monthLayout } from '../planner/monthGrid';
 import { datedPage, templateOf } from '../planner/sequence';
 
-export type LinkTarget = { readonly pageId: Id } | { readonly url: string };
-export type LinkArea = LinkTarget & { readonly rect: Rect };
+type LinkTarget = { readonly pageId: Id } | { readonly url: string };
+type LinkArea = LinkTarget & { readonly rect: Rect };
 
 /** These take a tap themselves, so a template's link gives way under them. */
 const TAPPABLE_KINDS: readonly CanvasObject['kind'][] = ['text', 'audio', 'video'];

@@ -2,7 +2,7 @@ import type { Point } from '../geometry/point';
 import { boundsOfPoints, centerOf, heightOf, widthOf, type Rect } from '../geometry/rect';
 
 /** A straight highlight that covers a stretch of one line of text. */
-export interface LineMark {
+interface LineMark {
   readonly from: Point;
   readonly to: Point;
   readonly width: number;

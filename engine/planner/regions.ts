@@ -3,7 +3,7 @@ import { heightOf, inflate, widthOf, type Rect } from '../geometry/rect';
 import { pageRect, type Page } from '../model/page';
 
 /** A template's measures on one page. Type and gaps are multiples of `unit`, which shrinks with the page. */
-export interface Regions {
+interface Regions {
   readonly unit: number;
   readonly header: Rect;
   readonly body: Rect;

@@ -13,7 +13,7 @@ const EDGE_REACH = { inside: 14, outside: 28 };
 const SNAP = { step: 45, tolerance: 2 };
 
 /** Where the ruler lies in the view. It stays there while the pages move under it. */
-export interface RulerPose extends Point {
+interface RulerPose extends Point {
   /** Whole degrees clockwise. */
   readonly angle: number;
   readonly length: number;

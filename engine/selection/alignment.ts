@@ -11,7 +11,7 @@ import { extentOf, extentOfAll } from './extent';
 import type { Selection } from './Selection';
 
 export const ALIGNMENTS = ['left', 'center', 'right', 'top', 'middle', 'bottom'] as const;
-export type Alignment = (typeof ALIGNMENTS)[number];
+type Alignment = (typeof ALIGNMENTS)[number];
 
 const EDGES: Record<Alignment, { isAcross: boolean; of(rect: Rect): number }> = {
   left: { isAcross: true, of: ({ minX }) => minX },

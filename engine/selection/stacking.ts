@@ -6,7 +6,7 @@ import { revise } from './edits';
 import type { Selection } from './Selection';
 
 export const RESTACKINGS = ['front', 'forward', 'backward', 'back'] as const;
-export type Restacking = (typeof RESTACKINGS)[number];
+type Restacking = (typeof RESTACKINGS)[number];
 
 /** Only the moved objects get a new `z`, from the gap past the object that they pass, so locked ones need none. */
 function restack(band: CanvasObject[], moving: ReadonlySet<CanvasObject>, how: Restacking): CanvasObject[] {

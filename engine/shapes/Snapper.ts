@@ -18,7 +18,7 @@ import { traceOf } from './contour';
 import { verticesOf } from './figure';
 import { placedShape } from './shapePayload';
 
-export interface Snapped {
+interface Snapped {
   readonly point: Point;
   /** Shows what the point snapped to. */
   readonly guides: readonly DrawOp[];

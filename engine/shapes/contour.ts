@@ -9,7 +9,7 @@ import { isClosed, verticesOf, type Figure } from './figure';
 type Piece = readonly Point[];
 
 /** A figure's outline. Each piece begins where the last one ended. */
-export type Contour = readonly Piece[];
+type Contour = readonly Piece[];
 
 const STEPS_PER_CUBIC = 12;
 
@@ -77,7 +77,7 @@ function spline(points: readonly Point[]): Contour {
   ]);
 }
 
-export function contourOf(figure: Figure): Contour {
+function contourOf(figure: Figure): Contour {
   const { form, points, radius } = figure;
   if (form === 'arc') return arc(points);
   if (form === 'curve') return spline(points);

@@ -63,7 +63,7 @@ export const mapFigure = <Item extends Figure>(figure: Item, matrix: Matrix): It
 export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** From the square around the unit circle to a box. */
-export function boxMatrix([first, second, third, fourth]: readonly Point[]): Matrix {
+function boxMatrix([first, second, third, fourth]: readonly Point[]): Matrix {
   const across = times(minus(second, first), 0.5);
   const down = times(minus(fourth, first), 0.5);
   const center = midpoint(first, third);

@@ -23,7 +23,7 @@ import { squared } from './dragOut';
 import { boxFrom, mapFigure, ORIGIN, verticesOf, type Figure } from './figure';
 import { placedShape, type ShapePayload } from './shapePayload';
 
-export interface Handle {
+interface Handle {
   readonly at: Point;
   /** A `point` is an end or a vertex, and snaps. A `setting` is a bend or a radius, and does not. */
   readonly role: 'point' | 'setting';

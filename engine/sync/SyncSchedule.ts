@@ -2,7 +2,7 @@ import { SYNC_IDLE_MS, SYNC_RETRY_MS } from '@/constants/sync';
 
 import { Watched } from '../events';
 
-export interface Failure {
+interface Failure {
   readonly error: unknown;
   /** The retries are used up. */
   readonly isFinal: boolean;

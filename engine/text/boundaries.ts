@@ -12,7 +12,7 @@ const isSafeStart = (code: number): boolean =>
   code === 0x20 || code === 0x0a || (code >= 0x4e00 && code <= 0x9fff);
 
 /** The character as a reader sees it, such as an emoji or a letter with its accents, that holds `offset`. */
-export function graphemeAt(text: string, offset: number): Range {
+function graphemeAt(text: string, offset: number): Range {
   if (offset >= text.length) return { start: text.length, end: text.length };
   let from = Math.max(0, offset);
   while (from > 0 && !isSafeStart(text.charCodeAt(from))) from--;

@@ -1,7 +1,7 @@
 import type { Motion } from './editing';
 
 /** The fields of a keyboard event that choose a command. */
-export interface KeyPress {
+interface KeyPress {
   readonly key: string;
   readonly ctrlKey: boolean;
   readonly metaKey: boolean;

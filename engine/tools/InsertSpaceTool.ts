@@ -7,7 +7,7 @@ import { insertSpace, pushDistance, pushedBy } from '../selection/insertSpace';
 import type { Selection } from '../selection/Selection';
 import type { Gesture, Lifted, Sample, Sketch, Tool, ToolHost } from './tool';
 
-export interface InsertSpaceOptions {
+interface InsertSpaceOptions {
   readonly scroll?: EdgeScroll;
   /** Gets each push as it is made, which gives the page that was added if one was needed. */
   readonly onPush?: (done: Promise<Page | undefined>) => void;

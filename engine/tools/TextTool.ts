@@ -19,7 +19,7 @@ const SLOP = { drag: 8, box: 8, repeat: 20 };
 const REPEAT_MS = 400;
 const LONG_PRESS_MS = 500;
 
-export type Tap = Point & Pick<Sample, 'time' | 'constrained'>;
+type Tap = Point & Pick<Sample, 'time' | 'constrained'>;
 
 interface Drag {
   to(point: Point): void;

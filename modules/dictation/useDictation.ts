@@ -10,7 +10,7 @@ const ENDS_UNSPACED = /[\u3000-\u30FF\u4E00-\u9FFF\uFF00-\uFFEF]$/;
 const joined = (before: string, words: string): string =>
   `${before}${ENDS_UNSPACED.test(before) ? '' : ' '}${words.trim()}`.trim();
 
-export interface Dictation {
+interface Dictation {
   readonly transcript: string;
   readonly status: 'listening' | ListeningEnd;
   stop(): void;

@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { LRUCache } from 'lru-cache';
 
 import { PACKED_PAGES_BYTES } from '@/constants/sync';
@@ -19,16 +20,6 @@ const packedPages = new LRUCache<string, PackedPage>({
   maxSize: PACKED_PAGES_BYTES,
   sizeCalculation: ({ entry }) => entry?.chunks.reduce((sum, { length }) => sum + length, 1) ?? 1,
 });
-
-function joined(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
-  let filled = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  }
-  return bytes;
-}
 
 /** The stored notebook as a file that names its assets and does not hold them. Unchanged pages are not packed again. */
 export async function buildSyncedFile(
@@ -54,7 +45,7 @@ export async function buildSyncedFile(
     const after = await readPageStamps(id);
     if (pageIds.some((pageId) => !after.has(pageId))) return buildSyncedFile(id, pace);
     if (pageIds.every((pageId) => after.get(pageId) === stamps.get(pageId))) {
-      return { bytes: joined(chunks), assets: attachments.assets, notebook };
+      return { bytes: concatBytes(...chunks), assets: attachments.assets, notebook };
     }
   }
 }

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/TextField';
 import { GIF_SEARCH } from '@/constants/catalogue';
 import { ApiFailure } from '@/engine/api/ApiFailure';
 import type { Gif } from '@/engine/api/catalogue';
+import { sleep } from '@/engine/sleep';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { Listing } from '@/modules/catalogue';
 import { reportAddFailure } from '@/modules/files';
@@ -39,7 +40,7 @@ export function GifSheet({ onClose, onPlaced }: Closable & { readonly onPlaced: 
   const load = useCallback(
     async (signal: AbortSignal) => {
       // The next keystroke aborts this search before it is sent.
-      if (query) await new Promise((resolve) => setTimeout(resolve, GIF_SEARCH.pauseMs));
+      if (query) await sleep(GIF_SEARCH.pauseMs);
       return searchGifs(query, signal);
     },
     [query],

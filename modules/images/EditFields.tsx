@@ -17,7 +17,7 @@ const TONES = ['brightness', 'contrast', 'saturation'] as const;
 const TOLERANCE = { default: 0.12, max: 0.6 };
 const LEAST_SCALE = 0.1;
 
-export interface FieldsProps {
+interface FieldsProps {
   readonly source: EditSource;
   readonly edit: ImageEdit;
   readonly onChange: (edit: ImageEdit) => void;

@@ -10,7 +10,7 @@ import type { EncodedImage, StillFormat } from '@/services/images/types';
 import { storeAsset } from '@/services/storage/assets';
 
 /** Its size is in pixels. */
-export interface StoredImage extends Size {
+interface StoredImage extends Size {
   readonly assetId: Id;
   readonly kind: 'image' | 'gif';
 }

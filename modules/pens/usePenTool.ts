@@ -7,7 +7,7 @@ import { selectEraser } from '@/modules/eraser';
 
 import { selectPens, type Kit } from './pensSlice';
 
-export type PenAssists = Pick<PenOptions, 'onHold' | 'onFinish' | 'guide' | 'holdToStraighten'>;
+type PenAssists = Pick<PenOptions, 'onHold' | 'onFinish' | 'guide' | 'holdToStraighten'>;
 
 /** The chosen pen or highlighter as a tool for any view. Each assist must keep its identity between renders. */
 export function usePenTool(

@@ -2,6 +2,7 @@ import { INDEX_AFTER_MS, PAGE_TEXT_MAX_LENGTH } from '@/constants/search';
 import { Signal, Watched, type Unsubscribe } from '@/engine/events';
 import type { Id } from '@/engine/model/ids';
 import { indexTerms } from '@/engine/search/terms';
+import { sleep } from '@/engine/sleep';
 import { listNotebooks, notebookStored } from '@/services/storage/notebooks';
 import { readTypedTexts } from '@/services/storage/objects';
 import {
@@ -15,13 +16,11 @@ import {
 } from '@/services/storage/searchIndex';
 import { blockOf } from '@/services/storage/searchTerms';
 
-export type PdfTextReader = (assetId: Id, pageNo: number) => Promise<string>;
+type PdfTextReader = (assetId: Id, pageNo: number) => Promise<string>;
 
 /** How long indexing may hold the thread before input and frames get a turn. */
 const SLICE_MS = 4;
 const PEN_POLL_MS = 200;
-
-const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** SQLite's text functions stop at a NUL. */
 const storable = (text: string): string => text.slice(0, PAGE_TEXT_MAX_LENGTH).replaceAll('\0', ' ');

@@ -11,6 +11,7 @@ import type { Id } from '@/engine/model/ids';
 import { referencesOf } from '@/engine/objects/operations';
 import { IdMask } from '@/engine/session/IdMask';
 import type { SharedDocument } from '@/engine/session/SharedDocument';
+import { sleep } from '@/engine/sleep';
 import { attachmentsOf } from '@/modules/files';
 import { downloadAsset, uploadMissingAssets } from '@/services/api/assets';
 import type { Membership } from '@/services/session/membership';
@@ -132,7 +133,7 @@ export class EditExchange {
         return void (await transfer());
       } catch (error) {
         if (this.isClosing || !isPassing(failureCodeOf(error))) throw error;
-        await new Promise((resolve) => setTimeout(resolve, SESSION_RETRY_MS));
+        await sleep(SESSION_RETRY_MS);
       }
     }
   }

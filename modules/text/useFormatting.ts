@@ -10,7 +10,7 @@ import { useDerived } from '@/hooks/useWatched';
 import { defaultLookChanged, selectDefaultLook } from './textSlice';
 import { useTextSession } from './useTextSession';
 
-export interface Formatting {
+interface Formatting {
   /** A field that is missing is mixed. */
   readonly look: Required<PartialLook>;
   /** The alignment as it shows, which by default follows the paragraph's direction. */

@@ -11,7 +11,7 @@ import { sessionOfMember, takeSeat, type Seat } from './members';
 
 export type Join = Extract<ClientMessage, { type: 'session.join' }>;
 
-export interface Admission {
+interface Admission {
   readonly seat: Seat;
   readonly session: Session;
   readonly lastSeq: number;

@@ -5,7 +5,7 @@ import type { Database, Row } from '../database/tables';
 import { notFound, Refusal } from '../Refusal';
 
 /** A message for a session's members, before it has its `seq`. */
-export interface LogEntry {
+interface LogEntry {
   readonly message: {
     type: string;
     id?: string;
@@ -17,7 +17,7 @@ export interface LogEntry {
 }
 
 /** Makes the session's other writes wait for this transaction, on every instance. */
-export async function lockSession(trx: Database, id: string): Promise<Row<'sessions'> | undefined> {
+async function lockSession(trx: Database, id: string): Promise<Row<'sessions'> | undefined> {
   return trx
     .updateTable('sessions')
     .set((eb) => ({ seq: eb.ref('seq') }))

@@ -11,7 +11,7 @@ import { releaseFiles, type Upload } from './FileStore';
 import { assetKeysIn } from './notebookFile';
 import { checkQuota, lockAccount } from './quota';
 
-export interface NotebookWrite extends Write {
+interface NotebookWrite extends Write {
   readonly userId: string;
   readonly id: string;
   readonly lastSeenVersion: string | undefined;

@@ -10,7 +10,7 @@ import { assetBody } from './assetBody';
 import { signedRequest } from './signedRequest';
 import type { TransferOptions } from './types';
 
-export const totalBytes = (assets: readonly Pick<Asset, 'bytes'>[]): number =>
+const totalBytes = (assets: readonly Pick<Asset, 'bytes'>[]): number =>
   assets.reduce((sum, { bytes }) => sum + bytes, 0);
 
 async function missingOnServer(assets: readonly Asset[], signal?: AbortSignal): Promise<Asset[]> {

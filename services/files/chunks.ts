@@ -1,5 +1,7 @@
 import { FileMode, type File } from 'expo-file-system';
 
+import { sleep } from '@/engine/sleep';
+
 import { CHUNK_BYTES, type Chunks } from './types';
 
 export async function* readChunks(file: File): Chunks {
@@ -8,7 +10,7 @@ export async function* readChunks(file: File): Chunks {
     for (let left = file.size; left > 0; left -= CHUNK_BYTES) {
       yield handle.readBytes(Math.min(left, CHUNK_BYTES));
       // Reads are synchronous, so touches and frames get a turn between them.
-      await new Promise((resolve) => setTimeout(resolve));
+      await sleep();
     }
   } finally {
     handle.close();

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 /** `unavailable` covers a missing service, a language that it lacks, and any failure of its own. */
 export type ListeningEnd = 'finished' | 'denied' | 'unavailable';
 
-export interface Listener {
+interface Listener {
   /** Words that are not final are replaced by the next ones. */
   onWords(words: string, isFinal: boolean): void;
   /** Called once. */

@@ -2,7 +2,7 @@ import { distance, type Point } from '../../geometry/point';
 import { nearestOnTrace, type Trace } from '../../geometry/trace';
 import { angleBetween, centroid, mean, minus } from '../../geometry/vector';
 
-export interface Misfit {
+interface Misfit {
   /** The root mean square. */
   readonly typical: number;
   readonly worst: number;

@@ -16,7 +16,7 @@ export interface Placed {
   readonly matrix: Matrix;
 }
 
-export interface Appearance extends Placed {
+interface Appearance extends Placed {
   /** Where it shows, in the PDF's coordinates. */
   readonly rect: Rect;
 }
