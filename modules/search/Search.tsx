@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
 import { Button } from '@/components/Button';
@@ -20,15 +19,18 @@ import { openedResult } from './MatchMarks';
 import { ResultCard } from './ResultCard';
 import { useSearch, useUnsearchablePdfs } from './useSearch';
 
+const LEAST_CARD_HEIGHT = 80;
+
 export function Search(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
   const clearance = useTabBarClearance();
   const [asked, setAsked] = useState({ query: '', limit: RESULTS_A_BATCH });
   const { query, results, hasMore, failure } = useSearch(asked.query, asked.limit);
   const unsearchable = useUnsearchablePdfs();
-  const list = useRef<FlashListRef<SearchResult>>(null);
-  useEffect(() => list.current?.scrollToTop(), [query]);
+  const list = useRef<FlatList<SearchResult>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const isIndexing = useWatched(indexer.isBusy);
 
   const open = ({ notebookId, page }: SearchResult): void => {
@@ -71,12 +73,15 @@ export function Search(): ReactElement {
         autoCapitalize="none"
         onChangeText={(next) => setAsked({ query: next, limit: RESULTS_A_BATCH })}
       />
-      <FlashList
+      {/* FlashList measures and renders several times over before it shows anything, which doubles the wait. */}
+      <FlatList
         ref={list}
         data={results}
-        keyExtractor={({ notebookId, page }) => `${notebookId}/${page?.id}`}
+        // By position, so that each key typed fills the same cards anew.
+        keyExtractor={(_, at) => String(at)}
+        initialNumToRender={Math.ceil(height / LEAST_CARD_HEIGHT)}
+        windowSize={3}
         renderItem={({ item }) => <ResultCard result={item} onOpen={() => open(item)} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: clearance }}

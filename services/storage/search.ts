@@ -97,12 +97,16 @@ export async function searchLibrary(text: string, limit: number): Promise<Search
   const words = wordsOf(text.slice(0, QUERY_MAX_LENGTH));
   if (!words.length) return { results: [], hasMore: false };
   return query(async (database) => {
-    const notebooks = await listedNotebooks(database);
+    // Asked for together, since the ways to the database's thread and back take longer than the lookups.
+    const [notebooks, keys] = await Promise.all([
+      listedNotebooks(database),
+      pagesWithTerms(database, termRanges(words)),
+    ]);
     const results: SearchResult[] = notebooks.flatMap((notebook) => {
       const { ranges, hasAll } = findWords(notebook.title, words);
       return hasAll ? { ...notebook, snippet: snippetOf(notebook.title, ranges) } : [];
     });
-    const hits = await placed(database, notebooks, await pagesWithTerms(database, termRanges(words)));
+    const hits = await placed(database, notebooks, keys);
     while (hits.length && results.length <= limit) {
       results.push(...(await confirmed(database, hits.splice(0, limit + 1), words)));
     }

@@ -40,9 +40,12 @@ export async function putTerms(
 async function pagesInRange(database: Database, range: [string, string]): Promise<Map<number, number>> {
   // One row of JSON crosses from the database's thread far faster than hundreds of rows.
   const row = await database.getFirstAsync<{ found: string }>(
-    `SELECT '[' || coalesce(group_concat(block || ',' || pages), '') || ']' AS found FROM search_terms
-     WHERE segment IN (SELECT page_key / ${PAGES_A_BLOCK * BLOCKS_A_SEGMENT} FROM search_pages)
-       AND term BETWEEN ? AND ?`,
+    `WITH RECURSIVE segments (number) AS (
+       SELECT min(segment) FROM search_terms
+       UNION ALL SELECT (SELECT min(segment) FROM search_terms WHERE segment > number) FROM segments WHERE number NOT NULL
+     )
+     SELECT '[' || coalesce(group_concat(block || ',' || pages), '') || ']' AS found FROM search_terms
+     WHERE segment IN segments AND term BETWEEN ? AND ?`,
     range,
   );
   const pairs = JSON.parse(row?.found ?? '[]') as number[];
@@ -57,8 +60,7 @@ export async function pagesWithTerms(
   database: Database,
   ranges: readonly [string, string][],
 ): Promise<number[]> {
-  const found: Map<number, number>[] = [];
-  for (const range of ranges) found.push(await pagesInRange(database, range));
+  const found = await Promise.all(ranges.map((range) => pagesInRange(database, range)));
   const keys: number[] = [];
   for (const block of found[0].keys()) {
     const pages = found.reduce((common, bits) => common & (bits.get(block) ?? 0), ~0);
