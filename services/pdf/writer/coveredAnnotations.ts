@@ -1,4 +1,4 @@
-import { PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
+import type { PDFDict, PDFObject } from '@cantoo/pdf-lib';
 
 import { drawingBounds } from '@/engine/drawing/bounds';
 import { chain, mapRect, type Matrix } from '@/engine/geometry/matrix';
