@@ -15,11 +15,14 @@ import { sweepStorage } from '@/services/storage/sweep';
 
 type Status = 'opening' | 'open' | { readonly takeOver: () => void } | { readonly failure: string };
 
+/** Once a run: Android can rebuild the screens while an import, a sync or the clipboard lives on. */
+let sweeping: Promise<void> | undefined;
+
 async function openStorage(onBusy: (takeOver: () => void) => void): Promise<void> {
   await host.claimStorage(onBusy, saveAll);
   await query(async () => {});
   // Tidying can wait for the next start, and a full disk must not keep the user from their notebooks.
-  await sweepStorage().catch(() => {});
+  await (sweeping ??= sweepStorage().catch(() => {}));
   await readFonts();
   await restoreAccount();
   host.guardExit(hasUnsavedWork);
