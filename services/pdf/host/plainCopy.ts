@@ -1,5 +1,6 @@
 import { PDFDict, PDFDocument, PDFRef, ParseSpeeds } from '@cantoo/pdf-lib';
 
+import { makeLooks } from './annotations';
 import { OpenPdf } from './OpenPdf';
 import type { Pdfium } from './Pdfium';
 
@@ -42,9 +43,7 @@ export async function plainCopy(
     const pageRefs = Array.from({ length: pageCount }, (_, index) =>
       PDFRef.of(api.EPDFDoc_GetPageObjectNumberByIndex(handle, index)),
     );
-    // Loading a page is what makes those looks.
-    for (const pageNo of shownPageNos)
-      if (api.EPDFPage_GetAnnotCountRaw(handle, pageNo - 1) > 0) copy.page(pageNo);
+    for (const pageNo of shownPageNos) makeLooks(copy.pdfium, handle, pageNo - 1, () => copy.page(pageNo));
     return { protection, pageRefs, bytes: copy.save() };
   });
   const document = await PDFDocument.load(bytes, { updateMetadata: false, parseSpeed: ParseSpeeds.Fastest });

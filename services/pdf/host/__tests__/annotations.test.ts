@@ -65,8 +65,8 @@ async function expectAsOnScreen(source, bars) {
   return { file, page };
 }
 
-withTools('marks lie over every kind of annotation, whose comments and links are kept', async () => {
-  const source = await annotated(() =>
+const oneOfEachKind = () =>
+  annotated(() =>
     KINDS.map((Subtype, at) => {
       const [left, bottom, right, top] = [300, 10 + at * 34, 380, 40 + at * 34];
       const slope = [left, bottom, right, top];
@@ -80,6 +80,19 @@ withTools('marks lie over every kind of annotation, whose comments and links are
       };
     }),
   );
+
+withTools('annotations that no mark touches look the same in another viewer as they did', async () => {
+  const source = await oneOfEachKind();
+  const file = await exported(source, [
+    { ...(await pagesOf(source))[0], ops: [aMark(rectAt(10, 20, 30, 15))] },
+  ]);
+  const [before, after] = [source, file].map(({ uri }) => popplerPage(uri, 1));
+  const changed = { ...after, data: after.data.map((value, at) => Math.abs(value - before.data[at])) };
+  expect(boxOfPixels(changed, (...channels) => Math.max(...channels) > 20)).toEqual([10, 20, 40, 35]);
+});
+
+withTools('marks lie over every kind of annotation, whose comments and links are kept', async () => {
+  const source = await oneOfEachKind();
   const { file, page } = await expectAsOnScreen(source, [rectAt(305, 0, 30, 500), rectAt(60, 190, 20, 160)]);
   const contents = run('qpdf', '--qdf', file.uri, '-').toString('latin1');
   for (const kind of KINDS) expect(contents).toContain(`(Comment ${kind})`);
