@@ -64,15 +64,14 @@ export class OpenPdf {
     return this.forms.handle;
   }
 
+  /** One page can be damaged in a file that otherwise reads. */
+  canRead(pageNo: number): boolean {
+    return this.load(pageNo) !== 0;
+  }
+
   page(pageNo: number): number {
-    let page = this.pages.get(pageNo);
-    if (page) return page;
-    page = this.pdfium.api.FPDF_LoadPage(this.handle, pageNo - 1);
+    const page = this.load(pageNo);
     if (!page) throw new Error('damaged');
-    reframeDrawings(this.pdfium, page);
-    this.pdfium.api.FORM_OnAfterLoadPage(page, this.form);
-    this.pages.set(pageNo, page);
-    this.pagesLoaded++;
     return page;
   }
 
@@ -115,6 +114,18 @@ export class OpenPdf {
   close(): void {
     this.closeDocument();
     this.pdfium.free(this.pointer);
+  }
+
+  private load(pageNo: number): number {
+    let page = this.pages.get(pageNo);
+    if (page) return page;
+    page = this.pdfium.api.FPDF_LoadPage(this.handle, pageNo - 1);
+    if (!page) return 0;
+    reframeDrawings(this.pdfium, page);
+    this.pdfium.api.FORM_OnAfterLoadPage(page, this.form);
+    this.pages.set(pageNo, page);
+    this.pagesLoaded++;
+    return page;
   }
 
   private closeDocument(): void {

@@ -84,7 +84,8 @@ export function pdfCalls(pdfium: Pdfium, surroundings: Surroundings, onSpent: ()
     async markPage(exportId, index, marks) {
       const { file, source } = exportNamed(exportId);
       const { pageNo, ...size } = file.plan.pages[index];
-      const toPdf = source && pageNo ? (await open(source)).matrixOf({ ...size, pageNo }) : undefined;
+      const pdf = source && (await open(source));
+      const toPdf = pageNo && pdf?.canRead(pageNo) ? pdf.matrixOf({ ...size, pageNo }) : undefined;
       await file.mark(index, marks, toPdf);
     },
     async finishExport(exportId) {

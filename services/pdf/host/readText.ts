@@ -55,7 +55,7 @@ function visitText(pdf: OpenPdf, pageNo: number, visit: Visit): void {
 
 export function plainText(pdf: OpenPdf, pageNo: number): string {
   let text = '';
-  visitText(pdf, pageNo, (piece) => (text += piece));
+  if (pdf.canRead(pageNo)) visitText(pdf, pageNo, (piece) => (text += piece));
   return text;
 }
 

@@ -1,8 +1,9 @@
 /** @jest-environment-options {"customExportConditions": []} */
 import { degrees, PDFName, PDFNumber, PDFString } from '@cantoo/pdf-lib';
 
+import { rectAt } from '@/engine/geometry/rect';
 import { lineBoxes } from '@/engine/pdf/pageText';
-import { asFile, ask, pagesOf, shown } from '@/testing/pdfHost';
+import { aMark, asFile, ask, exported, isMark, pagesOf, shown } from '@/testing/pdfHost';
 import { aPdf, boxOfPixels, removeTempFiles } from '@/testing/pdfs';
 
 afterAll(removeTempFiles);
@@ -67,6 +68,20 @@ test('links and the outline lead to pages and addresses, and a circular outline 
     ['Chapter 2', 2],
     ['Chapter 3', 3],
   ]);
+});
+
+test('one damaged page has no text, and keeps no other from being read, marked or exported', async () => {
+  const file = asFile(await aPdf(3, ({ context }, pages) => context.delete(pages[1].ref)));
+  const pages = await pagesOf(file);
+  const copy = await exported(
+    file,
+    pages.map((page) => ({ ...page, ops: [aMark(rectAt(10, 20, 30, 15))] })),
+  );
+  for (const read of [file, copy]) {
+    const texts = await Promise.all(pages.map(({ pageNo }) => ask('plainText', read, pageNo)));
+    expect(texts).toEqual(['Lesson 1 of the course', '', 'Lesson 3 of the course']);
+  }
+  expect(boxOfPixels(await shown(copy, pages[1]), isMark)).toEqual([10, 20, 40, 35]);
 });
 
 test('each way of not opening has its own fault', async () => {
