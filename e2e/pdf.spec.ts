@@ -1,12 +1,13 @@
 import { degrees, PDFString } from '@cantoo/pdf-lib';
 
-import { aPdf, boxOfPixels, hasPdfTools, popplerPage, run, sharedFiles } from '../testing/pdfs';
+import { aPdf, boxOfPixels, hasPdfTools, popplerPage, popplerText, run, sharedFiles } from '../testing/pdfs';
 import { closeSheet, control, expect, pageReady, pickFiles, press, reopen, test } from './support/app';
 import { exportPdf, importPdf, pickPdf } from './support/pdf';
-import { expectInk, expectNoInk } from './support/pixels';
-import { draw, line } from './support/pointers';
+import { expectInk, expectNoInk, inkIn } from './support/pixels';
+import { draw, line, onPage } from './support/pointers';
 
 const TITLE_LINE = [50, 80, 220, 25];
+const AFTER_THE_PEN_MS = 600;
 const isTinted = (red, green, blue) => red > 200 && green > 180 && blue < 200;
 
 async function goToPage(page, number) {
@@ -68,6 +69,64 @@ test('a PDF shows under the ink, and its links, outline and page numbers lead th
   await expect(page.getByTestId('page-36')).toHaveAttribute('data-points', '500');
   await reopen(page, 36);
   await expectInk(page, [395, 50, 25, 220], { number: 36 });
+});
+
+test('a PDF is sharp when zoomed, a finger follows its links once a pen writes, and thumbnails lead to pages', async ({
+  page,
+}) => {
+  await importPdf(page, await aPdf());
+  await draw(page, line([300, 30], [350, 30]));
+  await page.waitForTimeout(AFTER_THE_PEN_MS);
+  await draw(page, [[100, 220]], { device: 'touch' });
+  await press(page, 'Return to page 1');
+
+  await press(page, 'More');
+  await press(page, 'Go to page');
+  await press(page, 'Page 2');
+  await expect(page.getByText('2 of 3')).toBeVisible();
+
+  // At 800%, the edges of a stretched picture would be about as wide as the letter's strokes.
+  const { x, y } = (await onPage(page, 2))([56, 93]);
+  await page.mouse.move(x, y);
+  await page.keyboard.down('Control');
+  for (let step = 0; step < 30; step++) await page.mouse.wheel(0, -100);
+  await page.keyboard.up('Control');
+  expect((await page.getByTestId('page-2').boundingBox()).width).toBeGreaterThan(400 * 7);
+  const count = (matches) => inkIn(page, [50, 88, 11, 14], { number: 2, matches });
+  await expect
+    .poll(async () => (await count((red) => red > 30 && red < 225)) / (await count((red) => red <= 30)))
+    .toBeLessThan(0.2);
+});
+
+test('a PDF is stored once, takes a blank page between two of its own, and exports without a deleted one', async ({
+  page,
+}) => {
+  const pdf = await aPdf();
+  await importPdf(page, pdf);
+  await press(page, 'Back');
+  await importPdf(page, pdf, 'Again.pdf');
+  const storedSizes = await page.evaluate(async () => {
+    const assets = await (await navigator.storage.getDirectory()).getDirectoryHandle('assets');
+    return Array.fromAsync(assets.values(), async (handle) => (await handle.getFile()).size);
+  });
+  expect(storedSizes).toEqual([pdf.length]);
+
+  await press(page, 'Pages');
+  await press(page, 'Options for page 1');
+  await press(page, 'Add a page after this');
+  await press(page, 'Insert page');
+  await pageReady(page, 2);
+  await expectNoInk(page, TITLE_LINE, { number: 2 });
+  await press(page, 'Options for page 3');
+  await press(page, 'Delete page');
+  await expect(page.getByText(/^\d of 3$/)).toBeVisible();
+  const { path } = await exportPdf(page);
+  if (hasPdfTools)
+    expect(
+      popplerText(path)
+        .split('\f', 3)
+        .map((text) => text.trim()),
+    ).toEqual(['Lesson 1 of the course', '', 'Lesson 3 of the course']);
 });
 
 test('the highlighter snaps to a line of text, unless that is switched off', async ({ page }) => {

@@ -60,6 +60,17 @@ test("titles and a PDF's text are found after a restart, and a PDF with no text 
 
   await search(page, 'COURSE');
   await expect(results(page).first()).toHaveText('CourseNotebook');
+  await search(page, 'lesson');
+  await results(page).first().hover();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 1000);
+      await expect(target).toBeInViewport({ timeout: 300 });
+    }).toPass();
+  await scrollTo(results(page).filter({ hasText: 'Page 30' }));
+  await press(page, 'Show more');
+  await results(page).last().hover();
+  await scrollTo(results(page).filter({ hasText: 'Page 40' }));
   await search(page, 'les 37');
   await expect(results(page)).toHaveText(['CoursePage 37Lesson 37 of the course']);
   await expect(page.getByText('The PDF in “Scan” has no text layer, so it is not searchable.')).toBeVisible();
