@@ -23,3 +23,13 @@ test('Acceptance check 12: an entitlement hides the banner until it expires', as
   await page.goto('/discover');
   await expect(banner).toBeVisible();
 });
+
+test('Restore purchases removes the banner', async ({ page }) => {
+  await page.goto('/');
+  await press(page, 'Remove ads');
+  await press(page, 'Restore purchases');
+  await expect(page.getByText('Ad-free until')).toBeVisible();
+  await press(page, 'Library', 'tab');
+  await expect(page.getByText('No notebooks yet')).toBeVisible();
+  await expect(control(page, 'complementary', 'Advertisement')).toBeHidden();
+});

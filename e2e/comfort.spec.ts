@@ -184,3 +184,30 @@ test('the zoom window writes small, advances, and wraps to the next ruling', asy
   await press(page, 'Close zoom window');
   await expect(page.getByTestId('zoom-frame')).toHaveCount(0);
 });
+
+test('the highlighter and the eraser work in the zoom window', async ({ page }) => {
+  await createNotebook(page, 'Small hand', ['Lined', 'A4']);
+  await press(page, 'Zoom window');
+  await page.getByTestId('zoom-page-1').locator('div').first().waitFor({ state: 'attached' });
+  const { y, height } = await page.getByTestId('zoom-strip').boundingBox();
+  const [area, middle] = [[50, 35, 200, 50], y + height / 2];
+  const yellow = { matches: (red, green, blue) => red > 200 && green > 200 && blue < 170 };
+
+  await press(page, 'Highlighter');
+  await dragFingers(page, line([150, middle], [450, middle]));
+  await expectInk(page, area, yellow);
+  await press(page, 'Eraser');
+  await dragFingers(page, line([300, middle - 50], [300, middle + 50]));
+  await expectNoInk(page, area, yellow);
+  await press(page, 'Undo');
+  await expectInk(page, area, yellow);
+});
+
+test("on a phone, the tool row's arrow scrolls it and chooses nothing", async ({ page }) => {
+  await page.setViewportSize(PHONE);
+  await createNotebook(page);
+  const { x, y, width, height } = await control(page, 'toolbar', 'Tools').boundingBox();
+  await page.touchscreen.tap(x + width - 12, y + height / 2);
+  await expect(control(page, 'button', 'Dictation')).toBeInViewport();
+  await expect(control(page, 'button', 'Pen')).toHaveAttribute('aria-pressed', 'true');
+});

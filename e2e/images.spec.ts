@@ -124,6 +124,35 @@ test('the image editor crops, flips, resizes, adjusts and cuts out, into a new a
   await expectColor(page, objects[0], [0.2, 0.15], GREEN);
 });
 
+test('contrast and saturation start from the middle, and change the saved picture', async ({ page }) => {
+  await createNotebook(page);
+  await addImage(
+    page,
+    aPng(200, 100, (x) => (x < 100 ? [200, 160, 150] : [90, 40, 60])),
+  );
+  await press(page, 'Edit image');
+  await choose(page, 'Adjust');
+  for (const [name, share] of [
+    ['Contrast', 0.75],
+    ['Saturation', 0],
+  ]) {
+    const slider = control(page, 'slider', name);
+    const { x, width, height } = await slider.boundingBox();
+    const thumb = await slider.locator('div').nth(1).boundingBox();
+    expect(thumb.x + thumb.width / 2).toBeCloseTo(x + width / 2, 0);
+    await slider.click({ position: { x: 1 + width * share, y: height / 2 } });
+  }
+  await press(page, 'Save');
+  await page.locator('[aria-modal]').waitFor({ state: 'detached' });
+
+  const { objects, bytesOf } = await exported(page);
+  const { data } = PNG.sync.read(await bytesOf(objects[0]));
+  const [light, dark] = [50, 150].map((x) => [...data.subarray(x * 4, x * 4 + 3)]);
+  for (const grey of [light, dark]) expect(Math.max(...grey) - Math.min(...grey)).toBeLessThan(5);
+  expect(light[0]).toBeGreaterThan(180);
+  expect(dark[0]).toBeLessThan(30);
+});
+
 test('stickers come from a selection or an image, serve every notebook, and can be renamed and deleted', async ({
   page,
 }) => {

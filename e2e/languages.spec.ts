@@ -53,3 +53,19 @@ for (const [locale, tag, heading] of [
     });
   });
 }
+
+test.describe('in Britain', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('dates are day first', async ({ page }) => {
+    await page.clock.install({ time: new Date('2027-01-06T12:00:00') });
+    await page.goto('/new');
+    await choose(page, 'Daily planner');
+    await expect(
+      page.getByRole('button', { name: /^Start date: Wednesday,? 6 January 2027$/ }),
+    ).toBeVisible();
+    await page.goto('/settings');
+    await press(page, 'Yearly: no charge');
+    await expect(page.getByText('Ad-free until 31 December 2099')).toBeVisible();
+  });
+});

@@ -55,6 +55,29 @@ test('the filter narrows the Library, and its view, order and theme are remember
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(18, 18, 21)');
 });
 
+test('on a phone, cards never overlap, list rows are alike, and a sheet with a field rests on the bottom', async ({
+  page,
+}) => {
+  await page.setViewportSize(PHONE);
+  for (const title of ['Maths', 'A title that takes two lines', 'Art']) {
+    await createNotebook(page, title);
+    await press(page, 'Back');
+  }
+  const box = (title) => control(page, 'button', title).boundingBox();
+  await expect.poll(() => titles(page)).toHaveLength(3);
+  const tall = await box('A title that takes two lines');
+  expect((await box('Maths')).y).toBeGreaterThan(tall.y + tall.height);
+  await press(page, 'List view');
+  for (const title of ['Maths', 'Art'])
+    await expect.poll(async () => (await box(title)).height).toBeLessThan(90);
+
+  await press(page, 'Notebook options');
+  await press(page, 'Rename');
+  await control(page, 'button', 'Save').hover();
+  const { y, height } = await box('Save');
+  expect(PHONE.height - y - height).toBeCloseTo(16, -1);
+});
+
 test('a notebook is renamed, duplicated, binned, restored and purged', async ({ page }) => {
   await createNotebook(page);
   await press(page, 'Back');

@@ -13,14 +13,15 @@ import {
 } from './support/app';
 import { openFile } from './support/files';
 import { aBlinkingGif, addImage, aPng, exported } from './support/pictures';
+import { dragFingers, line } from './support/pointers';
 
 const UNAVAILABLE = "Dictation isn't available on this device or language";
 const playButton = (page, kind) => page.getByRole('button', { name: new RegExp(`^Play ${kind}`) });
 const reach = (page, time) => page.getByRole('timer').filter({ hasText: time }).waitFor();
 
-/** Two seconds of silence. */
-function aWav() {
-  const samples = 16_000;
+/** Silence. */
+function aWav(seconds = 2) {
+  const samples = seconds * 8000;
   const head = Buffer.from('RIFF....WAVEfmt ....................data....', 'latin1');
   for (const [at, value] of [
     [4, samples + 36],
@@ -144,6 +145,21 @@ test.describe('with a microphone and a camera', () => {
     expect(await contents(after)).toEqual(await contents(before));
     await other.close();
   });
+});
+
+test('dragging the position bar moves through a clip', async ({ page }) => {
+  await createNotebook(page);
+  await press(page, 'Audio');
+  await pickFiles(page, 'Choose an audio file', aWav(100));
+  await playButton(page, 'audio').click();
+  await press(page, 'Pause');
+  const bar = control(page, 'slider', 'Position');
+  const { x, y, width, height } = await bar.boundingBox();
+  await dragFingers(page, line([x + 10, y + height / 2], [x + width * 0.7, y + height / 2]));
+  await press(page, 'Play');
+  await control(page, 'button', 'Pause').waitFor();
+  await expect(bar).toHaveAttribute('aria-valuetext', /^1:[12]\d \/ 1:40$/);
+  expect((await exported(page)).objects).toHaveLength(1);
 });
 
 test('dictation shows the live transcript, inserts it for search to find, and says when it fails', async ({

@@ -10,6 +10,7 @@ import {
   test,
 } from './support/app';
 import { differingPixels, expectInk, expectNoInk, inkIn, pixelsOf } from './support/pixels';
+import { exported } from './support/pictures';
 import { cdp, draw } from './support/pointers';
 
 const AREA = [60, 170, 520, 200];
@@ -115,4 +116,98 @@ test('on a phone, fingers select and format, and a tick box answers a tap in Rea
   await draw(page, [[117, 208]], { device: 'touch' });
   await expect.poll(() => inkIn(page, middleOfTickBox)).toBeGreaterThan(0);
   await expect(page.getByText('Ticked: buy oat milk', { exact: true })).toBeAttached();
+});
+
+test('a look is saved as a style and for new boxes, and both outlast a reload', async ({ page }) => {
+  await startTyping(page);
+  await press(page, 'Italic');
+  await press(page, 'Font: Noto Sans');
+  await press(page, 'Lora');
+  await page.keyboard.type('Quoted');
+  await press(page, 'Styles');
+  for (const name of ['Title', 'Quote']) {
+    await control(page, 'textbox', 'Style name').fill(name);
+    await press(page, 'Save as a style');
+    await expect(page.getByText('A built-in style has that name.')).toHaveCount(Number(name === 'Title'));
+  }
+  await press(page, 'Use for new boxes');
+  await press(page, 'Done');
+
+  await reopen(page);
+  await press(page, 'Text');
+  await draw(page, [[100, 300]], { device: 'mouse' });
+  await page.keyboard.type('By default');
+  await press(page, 'Done');
+  await draw(page, [[100, 400]], { device: 'mouse' });
+  await page.keyboard.type('By name');
+  for (const name of ['Styles', 'Title', 'Styles', 'Quote', 'Styles', 'Remove Quote'])
+    await press(page, name);
+  await expect(control(page, 'button', 'Quote')).toBeHidden();
+  await closeSheet(page);
+  const { objects } = await exported(page);
+  const looks = objects.map(({ payload: { fontId, size, spans } }) => ({
+    fontId,
+    size,
+    ...spans[0],
+    length: 0,
+  }));
+  expect(looks[0]).toMatchObject({ italic: true, size: 14, fontId: expect.any(String) });
+  expect(looks).toEqual([looks[0], looks[0], looks[0]]);
+});
+
+test('a rotated box is edited where it stands', async ({ page }) => {
+  await startTyping(page);
+  await page.keyboard.type('first last');
+  for (const name of ['Lasso', 'Select all', 'More for the selection', 'Rotate right'])
+    await press(page, name);
+  await closeSheet(page);
+  const [{ x, y, w, h, rotation }] = (await exported(page)).objects;
+  expect(rotation).toBe(90);
+  const [middle, top, bottom] = [x + w / 2, y + (h - w) / 2, y + (h + w) / 2];
+
+  await press(page, 'Text');
+  await draw(page, [[middle, top + 10]], { device: 'touch', holdMs: 600 });
+  await expect.poll(() => selected(page)).toBe('first');
+  await page.keyboard.type('first, second, third and');
+  await press(page, 'Done');
+  await expectInk(page, [middle - 10, bottom + 40, 20, 40]);
+  await expectNoInk(page, [middle - 10, top - 40, 20, 36]);
+  expect((await exported(page)).objects).toMatchObject([
+    { rotation: 90, payload: { content: 'first, second, third and last' } },
+  ]);
+});
+
+test('the touch menu copies, cuts and pastes', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.setViewportSize(PHONE);
+  await startTyping(page, 'Blank', 'touch');
+  await page.keyboard.type('buy oat milk');
+  const actOnWordAt = async (x, action) => {
+    await draw(page, [[x, 200]], { device: 'touch', holdMs: 600 });
+    await press(page, action);
+    await expect(control(page, 'toolbar', 'Edit')).toBeHidden();
+  };
+  await actOnWordAt(138, 'Copy');
+  await actOnWordAt(168, 'Paste');
+  await expect(field(page)).toHaveValue('buy oat oat');
+  await actOnWordAt(110, 'Cut');
+  await expect(field(page)).toHaveValue(' oat oat');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('buy');
+  await expect(field(page)).toBeFocused();
+});
+
+test('text takes its seat on the lines when the paper changes, and Undo puts it back', async ({ page }) => {
+  await startTyping(page);
+  await page.keyboard.type('HELL\nTILE\nFELT');
+  await press(page, 'Done');
+  const [unruled] = (await exported(page)).objects;
+  for (const name of ['More', 'Change paper']) await press(page, name);
+  await choose(page, 'Lined');
+  await closeSheet(page);
+  for (const rule of [198, 220, 242]) {
+    await expectInk(page, [100, rule - 3, 40, 2]);
+    await expectNoInk(page, [100, rule + 1.5, 40, 6]);
+  }
+  await press(page, 'Undo');
+  expect((await exported(page)).objects).toMatchObject([{ y: unruled.y, h: unruled.h }]);
 });

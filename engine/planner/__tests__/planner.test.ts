@@ -116,6 +116,15 @@ test('a page between two weeks is plain, and the planner goes on from its latest
   expect(sequenceEnd(document.pages.get(), grid).templateDate).toBe('2027-01-25');
 });
 
+test.each([
+  ['en-GB', '6 January 2027'],
+  ['en-US', 'January 6, 2027'],
+  ['de-AT', '6. Jänner 2027'],
+  ['en-not a region', 'January 6, 2027'],
+])('a page made in %s prints %s', (language, date) => {
+  expect(printed(aPlanner('daily', '2027-01-06', { language }).pages.get()[0])).toContain(date);
+});
+
 test('a page prints in its own language, or in English if the app lacks that', () => {
   const heading = (language) =>
     printed(aPlanner('daily', '2027-01-06', { language }).pages.get()[0]).slice(0, 3);
