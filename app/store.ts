@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { billingSlice } from '@/modules/billing';
+import { catalogueSlice } from '@/modules/catalogue';
 import { colorsSlice } from '@/modules/colors';
 import { comfortSlice } from '@/modules/comfort';
 import { eraserSlice } from '@/modules/eraser';
@@ -36,6 +37,7 @@ const REMEMBERED = [
   exportSlice,
   sessionSlice,
   billingSlice,
+  catalogueSlice,
 ] as const;
 
 const reducer = combineSlices(

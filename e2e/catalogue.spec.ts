@@ -68,4 +68,7 @@ test('a failed listing can be tried again, and a PDF item becomes a notebook', a
   await press(page, 'Open');
   await reopen(page);
   await expect(page.getByText('1 of 2')).toBeVisible();
+  await page.goto('/discover');
+  await press(page, 'Open Atlas');
+  await pageReady(page);
 });

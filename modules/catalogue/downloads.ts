@@ -18,9 +18,12 @@ interface Download {
 /** By item id. They go on while the user looks at something else. */
 export const downloads = new Watched<Readonly<Record<string, Download | undefined>>>({});
 
-/** Makes a new notebook of the item, and offers to `open` it. */
-export async function downloadItem(item: LibraryItem, open: (notebookId: Id) => void): Promise<void> {
-  if (downloads.get()[item.id]) return;
+/** Makes a new notebook of the item, offers to `open` it, and gives its id if all went well. */
+export async function downloadItem(
+  item: LibraryItem,
+  open: (notebookId: Id) => void,
+): Promise<Id | undefined> {
+  if (downloads.get()[item.id]) return undefined;
   const controller = new AbortController();
   const { signal } = controller;
   const show = (download?: Download): void => downloads.set({ ...downloads.get(), [item.id]: download });
@@ -43,8 +46,10 @@ export async function downloadItem(item: LibraryItem, open: (notebookId: Id) => 
       message: i18n.t('catalogue.added', { title: item.title }),
       action: { label: i18n.t('catalogue.open'), onPress: () => open(notebookId) },
     });
+    return notebookId;
   } catch (error) {
     if (!signal.aborted) notify({ isError: true, message: describeFailure(error) });
+    return undefined;
   } finally {
     isReceiving = false;
     show();

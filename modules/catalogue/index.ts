@@ -1,2 +1,3 @@
+export { catalogueSlice } from './catalogueSlice';
 export { ContentLibrary } from './ContentLibrary';
 export { Listing } from './Listing';
