@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SIZE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { host } from '@/services/platform/host';
 
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -18,7 +19,10 @@ export function IconButton({ glyph, label, variant = 'plain', style, ...props }:
   const tone = variant === 'filled' ? 'onAccent' : props.active ? 'accentText' : 'muted';
   return (
     <Tappable aria-label={label} {...props} style={[styles.target, style]}>
-      <View style={[styles.plain, styles[variant], props.active && styles.active]}>
+      <View
+        ref={(face) => void (face && host.showOnHover(face, label))}
+        style={[styles.plain, styles[variant], props.active && styles.active]}
+      >
         <Icon glyph={glyph} tone={tone} />
       </View>
     </Tappable>

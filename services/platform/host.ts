@@ -11,6 +11,7 @@ export const host: Host = {
     Object.assign(globalThis, { TextDecoder });
   },
   declareLanguage() {},
+  showOnHover() {},
   claimStorage: async () => {},
   keepStorage: async () => true,
   guardExit() {},

@@ -15,6 +15,9 @@ export const host: Host = {
   declareLanguage(tag) {
     document.documentElement.lang = tag;
   },
+  showOnHover(control, name) {
+    (control as unknown as HTMLElement).title = name;
+  },
   claimStorage: (onBusy, beforeLeaving) =>
     new Promise((resolve, reject) => {
       if (!isSecureContext)

@@ -1,8 +1,12 @@
+import type { View } from 'react-native';
+
 export interface Host {
   /** Work to do once, before the first screen. */
   prepare(): void;
   /** Tells a browser the interface's language, from which it picks a screen reader's voice and the forms of Han characters. */
   declareLanguage(tag: string): void;
+  /** Has a browser name a control when the pointer rests on it. */
+  showOnHover(control: View, name: string): void;
   /**
    * Resolves once this window alone may open the database. `onBusy` is called if another window has it, with a way to
    * ask for it. `beforeLeaving` is awaited when this window is asked in turn, and says whether it may give way.
