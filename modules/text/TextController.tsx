@@ -55,7 +55,8 @@ export function TextController(): ReactElement {
   const [caret, setCaret] = useState<KeyFieldProps['caret']>();
   function followCaret(): void {
     const rect = caretOnScreen(stage, session);
-    setCaret(rect && { x: rect.minX, y: rect.minY, height: heightOf(rect) });
+    // In a box on its side, the caret has no height.
+    setCaret(rect && { x: rect.minX, y: rect.minY, height: Math.max(1, heightOf(rect)) });
   }
   useSignal(session.state, followCaret);
   useSignal(stage.settled, followCaret);
