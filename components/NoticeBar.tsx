@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION, SIZE, SPACE } from '@/constants/theme';
 import { Watched } from '@/engine/events';
@@ -25,6 +26,7 @@ export function NoticeBar({ atTop = false }: { readonly atTop?: boolean }): Reac
   const styles = useStyles();
   const id = useId();
   const clearance = useTabBarClearance();
+  const { top } = useSafeAreaInsets();
   const isNewest = useWatched(bars).at(-1) === id;
   const notice = useWatched(currentNotice);
 
@@ -44,7 +46,7 @@ export function NoticeBar({ atTop = false }: { readonly atTop?: boolean }): Reac
   if (!notice || !isNewest) return null;
   const { message, isError, action } = notice;
   return (
-    <View style={[styles.place, atTop ? { top: SIZE.bar } : { bottom: clearance + SPACE.huge }]}>
+    <View style={[styles.place, atTop ? { top: top + SPACE.sm } : { bottom: clearance + SPACE.huge }]}>
       <Row role="alert" style={styles.bar}>
         {isError && <Icon glyph="alert-circle" tone="danger" />}
         <Typography variant="label" style={styles.message}>

@@ -43,7 +43,7 @@ export function Sheet({ title, tall = false, pinned, clear, onClose, children }:
   const header = (
     <View style={styles.header}>
       <Row>
-        <Typography variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+        <Typography variant="heading" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </Typography>
         <IconButton glyph="x" label={t('common.close')} onPress={onClose} />
@@ -129,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   fill: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.sm },
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: RADIUS.pill,

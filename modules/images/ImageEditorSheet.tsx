@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
 import { Button } from '@/components/Button';
 import { messageOf, notify } from '@/components/notices';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet, type Closable } from '@/components/Sheet';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import type { Point } from '@/engine/geometry/point';
 import { NO_EDIT, type ImageEdit } from '@/engine/images/imageEdit';
 import { colorsAt } from '@/engine/images/keyColors';
@@ -83,8 +83,10 @@ export function ImageEditorSheet({ objects, onClose }: SelectionSheetProps): Rea
   const { t } = useTranslation();
   const [picture] = useState(objects[0] as PictureObject);
   const source = useEditSource(picture.payload.assetId);
+  // On a phone on its side, the whole sheet scrolls instead.
+  const hasRoom = useWindowDimensions().height >= SIZE.sheetWidth;
   return (
-    <Sheet tall title={t('images.edit')} onClose={onClose}>
+    <Sheet tall={hasRoom} title={t('images.edit')} onClose={onClose}>
       {source && <EditForm picture={picture} source={source} onClose={onClose} />}
       {source === undefined && <ActivityIndicator aria-label={t('images.loading')} />}
       {source === null && (
