@@ -51,7 +51,7 @@ async function expectExportLikeScreen(page, file) {
   return { path, printed };
 }
 
-test('a 3-page PDF is highlighted on page 2 and exported, and the original stays as it was', async ({
+test('Acceptance check 3: a 3-page PDF is highlighted on page 2 and exported, and the original stays as it was', async ({
   page,
 }) => {
   const original = await aPdf(3);
