@@ -36,7 +36,7 @@ test.use({ timezoneId: 'America/New_York' });
 
 for (const [locale, first, printed] of [
   ['en-US', '2027-01-03', 'January 3, 2027 – January 9, 2027'],
-  ['en-GB', '2027-01-04', 'January 4, 2027 – January 10, 2027'],
+  ['en-GB', '2027-01-04', '4 January 2027 – 10 January 2027'],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });
