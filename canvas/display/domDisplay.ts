@@ -10,7 +10,7 @@ import {
   type Plane,
   type PlaneStyle,
 } from './display';
-import { liveBitmap, restingBitmap } from './domBitmaps';
+import { domBitmap } from './domBitmaps';
 
 // Without will-change, a scaled plane is composited afresh in full whenever any part of the page changes.
 const PLACED = 'position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform;';
@@ -64,7 +64,7 @@ class DomPage implements PageBox {
         this.transform(plane, matrix);
       },
       setVisible: (visible) => void (plane.style.display = visible ? '' : 'none'),
-      addBitmap: (raster) => (LIVE_LAYERS.includes(layer) ? liveBitmap : restingBitmap)(plane, raster),
+      addBitmap: (raster) => domBitmap(plane, raster, LIVE_LAYERS.includes(layer)),
       remove: () => {
         this.planes.delete(plane);
         plane.remove();

@@ -26,7 +26,7 @@ export class MotionLayer {
     private readonly box: PageBox,
     private readonly source: PageSource,
   ) {
-    this.gifs = source.content.all().filter(isGif);
+    this.gifs = source.content.where(isGif);
   }
 
   cover(view: Rect): void {

@@ -3,9 +3,9 @@ import { LRUCache } from 'lru-cache';
 
 import type { FillOp, LineOp } from '@/engine/drawing/ops';
 
+import { drawPath } from './drawPath';
 import type { OpPainter } from './painter';
 import { BLEND_MODES } from './skiaValues';
-import { toSkPath } from './toSkPath';
 
 // A page uses few styles, and setting one up costs more calls into Skia than drawing with it.
 const paints = new LRUCache<string, SkPaint>({ max: 128, dispose: (paint) => paint.dispose() });
@@ -39,9 +39,6 @@ function paintFor(op: FillOp | LineOp): SkPaint {
 
 export const pathPainter: OpPainter<FillOp | LineOp> = {
   draw(op, { canvas }) {
-    const path = op.path.length ? toSkPath(op.path) : null;
-    if (!path) return;
-    canvas.drawPath(path, paintFor(op));
-    path.dispose();
+    if (op.path.length) drawPath(canvas, op.path, paintFor(op));
   },
 };

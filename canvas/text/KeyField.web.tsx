@@ -10,6 +10,7 @@ const STYLE: CSSProperties = {
   border: 0,
   opacity: 0,
   overflow: 'hidden',
+  contain: 'strict',
   resize: 'none',
   whiteSpace: 'pre',
   pointerEvents: 'none',

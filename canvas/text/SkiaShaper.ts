@@ -56,10 +56,11 @@ export class SkiaShaper implements Shaper {
 
   widthOf(word: Word): number {
     const key = keyOf(word);
-    const width =
-      this.widths.get(key) ??
-      this.withWord(word, BLACK, (paragraph) => paragraph.getMaxIntrinsicWidth() / MAGNIFICATION);
-    this.widths.set(key, width);
+    let width = this.widths.get(key);
+    if (width === undefined) {
+      width = this.withWord(word, BLACK, (paragraph) => paragraph.getMaxIntrinsicWidth() / MAGNIFICATION);
+      this.widths.set(key, width);
+    }
     return width;
   }
 

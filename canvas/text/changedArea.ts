@@ -12,14 +12,17 @@ import type { Piece } from '@/engine/text/rows';
 import { typesetter } from './typesetting';
 
 const liesAlike = (line: Line, other: Line): boolean =>
-  hasFields(line, { x: other.x, baseline: other.baseline, stretch: other.stretch }) &&
+  line.x === other.x &&
+  line.baseline === other.baseline &&
+  line.stretch === other.stretch &&
   hasFields(line.paragraph, other.paragraph) &&
   hasFields(line.marker ?? {}, { x: other.marker?.x, label: other.marker?.label }) &&
   hasFields(line.marker?.format ?? {}, other.marker?.format ?? {});
 
 const looksAlike = (piece: Piece, other?: Piece): boolean =>
   piece.text === other?.text &&
-  hasFields(piece, { x: other.x, gapsBefore: other.gapsBefore, rtl: other.rtl, hangs: other.hangs }) &&
+  piece.x === other.x &&
+  hasFields(piece, { gapsBefore: other.gapsBefore, rtl: other.rtl, hangs: other.hangs }) &&
   piece.face.family === other.face.family &&
   hasFields(piece.format, other.format);
 

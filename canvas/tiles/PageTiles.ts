@@ -16,8 +16,6 @@ import { TILE_PIXELS, TilePlane } from './TilePlane';
 /** Ink goes before the paper at the same place, since the paper covers the preview's ink. */
 const PRIORITIES: Record<TiledLayer, number> = { ink: 0, base: 0.01, preview: BACKGROUND + 1.5 };
 
-const PREVIEW_GATHER_MS = 800;
-
 /** The sharp tiles at one scale. */
 type Level = Record<'base' | 'ink', TilePlane>;
 
@@ -124,7 +122,6 @@ export class PageTiles {
     return new TilePlane(this.box.addPlane(layer), scale, {
       bounds: pageRect(this.source.page),
       priority: PRIORITIES[layer],
-      gatherMs: layer === 'preview' ? PREVIEW_GATHER_MS : undefined,
       drawingsIn: (rect) => this.source.drawingsIn(layer, rect, scale),
       onPainted: () => this.review(),
     });

@@ -1,17 +1,17 @@
 import type { DrawOp } from '@/engine/drawing/ops';
 import { intersection, union, type Rect } from '@/engine/geometry/rect';
-import { sleep } from '@/engine/sleep';
 
 import type { Bitmap, Plane } from '../display/display';
 import type { Drawings } from '../paint/pageDrawings';
 import { pixelsCovering, pointsOf, Raster } from '../paint/Raster';
-import { schedulePaint, type Steps } from '../paint/scheduler';
+import { BACKGROUND, schedulePaint, type Steps } from '../paint/scheduler';
+
+/** How long changes to a tile that is out of sight gather before they are painted. */
+const GATHER_MS = 800;
 
 export interface TileOwner {
   readonly plane: Plane;
   readonly scale: number;
-  /** How long changes gather before they are painted, for a plane that is seldom in sight. */
-  readonly gatherMs?: number;
   /** What a part of the page shows in this plane, or nothing if it is empty there. */
   drawingsIn(rect: Rect): Drawings | undefined;
   priorityOf(tile: Tile): number;
@@ -28,6 +28,7 @@ export class Tile {
   private dirty?: Rect;
   private additions: { drawing: () => readonly DrawOp[]; area: Rect }[] = [];
   private cancel?: () => void;
+  private stopGathering?: () => void;
 
   constructor(
     readonly pixels: Rect,
@@ -56,6 +57,11 @@ export class Tile {
     this.schedule();
   }
 
+  comeIntoSight(): void {
+    this.stopGathering?.();
+    this.stopGathering = undefined;
+  }
+
   dispose(): void {
     this.cancel?.();
     this.bitmap?.remove();
@@ -77,8 +83,9 @@ export class Tile {
   }
 
   private *catchUp(): Steps {
-    const { gatherMs } = this.owner;
-    if (gatherMs && !this.isBlank) yield sleep(gatherMs);
+    if (!this.isBlank && this.owner.priorityOf(this) >= BACKGROUND) {
+      yield new Promise<void>((resolve) => setTimeout((this.stopGathering = resolve), GATHER_MS));
+    }
     try {
       while (this.dirty || this.additions.length) {
         // Additions go first: a repaint that starts later includes them, and must not be painted over again.

@@ -17,7 +17,6 @@ interface TileSource {
   readonly bounds: Rect;
   /** Orders this plane's tiles among others at the same place. */
   readonly priority: number;
-  readonly gatherMs?: number;
   drawingsIn(rect: Rect): Drawings | undefined;
   onPainted(): void;
 }
@@ -36,10 +35,6 @@ export class TilePlane implements TileOwner {
     this.limits = pixelsCovering(source.bounds, scale, 0);
     this.view = this.limits;
     plane.place(scaling(1 / scale, 1 / scale));
-  }
-
-  get gatherMs(): number | undefined {
-    return this.source.gatherMs;
   }
 
   /** Whether every tile in view shows the page as it is now. */
@@ -62,6 +57,7 @@ export class TilePlane implements TileOwner {
     this.view = pixelsCovering(view, this.scale, 0);
     const kept = inflate(this.view, ring * 2);
     for (const [key, tile] of this.tiles) {
+      if (overlaps(tile.pixels, this.view)) tile.comeIntoSight();
       if (overlaps(tile.pixels, kept)) continue;
       tile.dispose();
       this.tiles.delete(key);

@@ -44,6 +44,11 @@ export class PageContent {
     return stacked([...this.entries.values()]);
   }
 
+  /** Far cheaper than filtering `all`, which sorts a whole page of ink first. */
+  where<Item extends CanvasObject>(matches: (object: CanvasObject) => object is Item): Item[] {
+    return stacked([...this.entries.values()].filter(({ object }) => matches(object))) as Item[];
+  }
+
   within(rect: Rect): CanvasObject[] {
     return stacked(this.index.search(rect));
   }

@@ -6,20 +6,23 @@ export const CURVE_REACH = 4;
 const ALWAYS_CORNER = 1.75;
 const MAYBE_CORNER = 0.9;
 
+/** Plain arrays, since a typed one of this size takes longer to make than to fill. */
+const zeros = (count: number): number[] => new Array<number>(count).fill(0);
+
 /** The smooth curve through a stroke's points, with its sharp corners kept. Segment `i` joins points `i` and `i + 1`. */
 export class CenterLine {
   readonly count: number;
-  readonly lengths: Float64Array;
+  readonly lengths: number[];
   /** The unit tangents at each segment's start and end: four numbers a segment. */
-  readonly tangents: Float64Array;
-  readonly corners: Uint8Array;
+  readonly tangents: number[];
+  readonly corners: number[];
 
   constructor(readonly points: ArrayLike<number>) {
     const count = (this.count = points.length / STRIDE);
-    const lengths = (this.lengths = new Float64Array(count));
-    const tangents = (this.tangents = new Float64Array(count * 4));
-    const corners = (this.corners = new Uint8Array(count));
-    const turns = new Float64Array(count + 1);
+    const lengths = (this.lengths = zeros(count));
+    const tangents = (this.tangents = zeros(count * 4));
+    const corners = (this.corners = zeros(count));
+    const turns = zeros(count + 1);
 
     let dx = 1;
     let dy = 0;

@@ -22,7 +22,7 @@ const isClip = (object: CanvasObject): object is MediaObject =>
   object.kind === 'audio' || object.kind === 'video';
 
 const clipsNearView = ({ document, stage }: Editor): MediaObject[] =>
-  stage.loadedPages.get().flatMap((pageId) => document.content(pageId)?.all().filter(isClip) ?? []);
+  stage.loadedPages.get().flatMap((pageId) => document.content(pageId)?.where(isClip) ?? []);
 
 /** A clear button over the play sign that the page itself draws. It works whichever tool is chosen. */
 function PlayButton({ clip }: { readonly clip: MediaObject }): ReactElement {

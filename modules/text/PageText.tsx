@@ -23,9 +23,9 @@ function useNearbyText(): TextObject[] {
     const read = (): void =>
       setBoxes(
         pageIds.flatMap((pageId) =>
-          (document.content(pageId)?.all() ?? [])
-            .filter((object) => object.kind === 'text')
-            .sort((a, b) => a.y - b.y || a.x - b.x),
+          (document.content(pageId)?.where((object) => object.kind === 'text') ?? []).sort(
+            (a, b) => a.y - b.y || a.x - b.x,
+          ),
         ),
       );
     let timer = setTimeout(read, PAUSE_MS);

@@ -11,7 +11,7 @@ import { TEXT_MAX_LENGTH } from '@/constants/text';
 import { contains, heightOf } from '@/engine/geometry/rect';
 import { pageRect } from '@/engine/model/page';
 import { TextTool } from '@/engine/tools/TextTool';
-import { useSignal, useWatched } from '@/hooks/useWatched';
+import { useDerived, useSignal } from '@/hooks/useWatched';
 import { travel, useActiveTool, useEditor } from '@/modules/notebook';
 
 import { caretOnScreen } from './caretOnScreen';
@@ -22,13 +22,19 @@ import { useTextSession } from './useTextSession';
 
 type TextState = Parameters<typeof selectDefaultLook>[0];
 
+/** Moving the field costs a render and a layout. A keyboard's candidates need only be this near the caret. */
+const FIELD_SLACK = 80;
+
 export function TextController(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const { stage } = editor;
   const store = useStore<TextState>();
   const session = useTextSession();
-  const editing = useWatched(session.state);
+  const withMenu = useDerived(session.state, () => {
+    const editing = session.state.get();
+    return editing?.aid === 'menu' ? editing : undefined;
+  });
   const { chars } = useSelector(selectDefaultLook);
   const tool = useMemo(
     () => new TextTool(stage, session, () => selectDefaultLook(store.getState())),
@@ -55,6 +61,7 @@ export function TextController(): ReactElement {
   const [caret, setCaret] = useState<KeyFieldProps['caret']>();
   function followCaret(): void {
     const rect = caretOnScreen(stage, session);
+    if (rect && caret?.y === rect.minY && Math.abs(caret.x - rect.minX) < FIELD_SLACK) return;
     // In a box on its side, the caret has no height.
     setCaret(rect && { x: rect.minX, y: rect.minY, height: Math.max(1, heightOf(rect)) });
   }
@@ -69,7 +76,7 @@ export function TextController(): ReactElement {
         caret={caret}
         onTravel={(direction) => void travel(editor, direction)}
       />
-      {editing?.aid === 'menu' && <EditMenu session={session} editing={editing} />}
+      {withMenu && <EditMenu session={session} editing={withMenu} />}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export async function placeText(
   const margin = TEXT_BOX.pageMargin;
   await document.withPages([page.id], async ([objects]) => {
     const at = { x: Math.max(margin, inView.x), y: clamp(inView.y, margin, page.height - 2 * margin) };
-    const boxes = objects.all().filter(({ kind }) => kind === 'text');
+    const boxes = objects.where((object) => object.kind === 'text');
     for (const { y, h } of boxes.sort((a, b) => a.y - b.y)) {
       if (at.y > y - look.chars.size && at.y < y + h + look.chars.size && y + h + 2 * margin < page.height)
         at.y = y + h + look.chars.size;

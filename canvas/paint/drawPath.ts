@@ -1,9 +1,8 @@
-import { Skia, type SkPath } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 
 import { OPERAND_COUNT, type Path } from '@/engine/drawing/path';
 
-/** The caller disposes of the result. */
-export function toSkPath(path: Path): SkPath | null {
+export function drawPath(canvas: SkCanvas, path: Path, paint: SkPaint): void {
   const commands: number[][] = [];
   for (let at = 0; at < path.length;) {
     const end = at + 1 + OPERAND_COUNT[path[at]];
@@ -11,5 +10,8 @@ export function toSkPath(path: Path): SkPath | null {
     while (at < end) command.push(path[at++]);
     commands.push(command);
   }
-  return Skia.Path.MakeFromCmds(commands);
+  const made = Skia.Path.MakeFromCmds(commands);
+  if (!made) return;
+  canvas.drawPath(made, paint);
+  made.dispose();
 }
