@@ -1,11 +1,13 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { lazy, Suspense, type ReactElement } from 'react';
 
+import { LARGE_FALLBACKS } from '@/canvas/fonts/bundledFiles';
 import { loadSkia } from '@/canvas/loadSkia';
 import { host } from '@/services/platform/host';
 import { homeWidgets } from '@/services/widgets/homeWidgets';
 
 host.prepare();
+host.keepOffline(LARGE_FALLBACKS);
 homeWidgets.prepare();
 void preventAutoHideAsync();
 

@@ -114,4 +114,24 @@ test.describe('offline', () => {
     await reopen(page);
     await expectInk(page, around(100));
   });
+
+  test('the large fallback fonts are there offline before their first use', async ({ page, context }) => {
+    await createNotebook(page);
+    const largeFonts = () =>
+      page.evaluate(async () => {
+        const lists = await Promise.all(
+          (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+        );
+        return lists.flat().flatMap(({ url }) => (/NotoSans(SC|JP|KR)/.test(url) ? url : []));
+      });
+    await expect.poll(largeFonts, { timeout: 90_000 }).toHaveLength(3);
+    await context.setOffline(true);
+    await reopen(page);
+    await press(page, 'Text');
+    await draw(page, [[100, 200]], { device: 'mouse' });
+    const served = page.waitForResponse(/NotoSansKR/);
+    await page.keyboard.insertText('한국어');
+    expect((await served).status()).toBe(200);
+    await expectInk(page, [105, 190, 40, 20]);
+  });
 });

@@ -35,7 +35,7 @@ const SOURCE_FILES = [
   'package-lock.json',
   'scripts/build-web.mjs',
 ];
-/** Larger fonts are fallbacks for a few scripts, and are cached when they are first fetched. */
+/** Larger fonts are fallbacks for a few scripts, and the app has them cached once the rest is. */
 const PRECACHED_FONT_BYTES = 1024 * 1024;
 
 const filesIn = (folder) =>

@@ -13,10 +13,8 @@ const VIEW = { width: 384, height: 640, density: 1, top: 0, bottom: 0 };
 const settle = () => jest.advanceTimersByTimeAsync(1000);
 
 /** A stage on the phone's display, at a zoom of 1, with the first page's top left at (12, 0). */
-async function staged(objectsOf = () => [], pageCount = 1) {
-  const pages = Array.from({ length: pageCount }, (_, at) =>
-    aPage({ width: 360, height: 640 }, `a${1000 + at}`),
-  );
+async function staged(objectsOf = () => [], pageCount = 1, height = 640) {
+  const pages = Array.from({ length: pageCount }, (_, at) => aPage({ width: 360, height }, `a${1000 + at}`));
   const document = new NotebookDocument(aNotebook(), pages, async (id) => objectsOf(id));
   const stage = new Stage(document);
   let picture;
@@ -39,8 +37,9 @@ async function staged(objectsOf = () => [], pageCount = 1) {
 
 let detach;
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['performance'] }));
-afterEach(() => {
+afterEach(async () => {
   detach();
+  await settle();
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
@@ -116,6 +115,15 @@ test.each([true, false])(
     ]);
   },
 );
+
+test('a change out of sight shows as soon as it is scrolled to', async () => {
+  const { stage, document, page, colorAt } = await staged(undefined, 1, 1280);
+  document.edit({ put: [bar(page.id, 1100)] });
+  await jest.advanceTimersByTimeAsync(50);
+  stage.camera.panBy(0, -600);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(colorAt(100, 500)).toEqual(BLACK);
+});
 
 test('only the pages near the view are in memory', async () => {
   const { stage, document, pages } = await staged(undefined, 200);

@@ -27,6 +27,9 @@ import markerBoldItalic from '@expo-google-fonts/shantell-sans/700Bold_Italic/Sh
 
 import type { FallbackId } from '@/engine/fonts/bundled';
 
+/** Several megabytes each. */
+export const LARGE_FALLBACKS = [chinese, japanese, korean];
+
 /** Regular, bold, italic and bold italic, as far as a family has them. Single files, so that no other weight is bundled. */
 export const BUNDLED_FILES: Record<FallbackId, readonly number[]> = {
   sans: [sans, sansBold, sansItalic, sansBoldItalic],

@@ -10,6 +10,7 @@ export const host: Host = {
     // Expo's decoder knows only UTF-8, and fonts hold their names in UTF-16 and Mac Roman.
     Object.assign(globalThis, { TextDecoder });
   },
+  keepOffline() {},
   declareLanguage() {},
   showOnHover() {},
   claimStorage: async () => {},

@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 import type { Host } from './types';
 
 const LOCK = 'notebook-storage';
@@ -11,6 +13,13 @@ export const host: Host = {
     if (viewport) viewport.content += ', interactive-widget=resizes-content';
     if (!__DEV__) addEventListener('online', registerOfflineCache);
     if (!__DEV__) registerOfflineCache();
+  },
+  keepOffline(assets) {
+    const fill = (): void => void fetchUncached(assets).catch(() => {});
+    // It fails with no network, and what is fetched before the service worker takes over is not kept.
+    navigator.serviceWorker?.addEventListener('controllerchange', fill);
+    addEventListener('online', fill);
+    fill();
   },
   declareLanguage(tag) {
     document.documentElement.lang = tag;
@@ -38,6 +47,14 @@ export const host: Host = {
     addEventListener('beforeunload', (event) => hasUnsavedWork() && event.preventDefault());
   },
 };
+
+async function fetchUncached(assets: readonly number[]): Promise<void> {
+  if (!navigator.serviceWorker?.controller) return;
+  for (const asset of assets) {
+    const { uri } = Asset.fromModule(asset);
+    if (!(await caches.match(uri))) await (await fetch(uri, { priority: 'low' })).arrayBuffer();
+  }
+}
 
 function registerOfflineCache(): void {
   // This fails with no network, and is tried again when there is one.

@@ -3,6 +3,8 @@ import type { View } from 'react-native';
 export interface Host {
   /** Work to do once, before the first screen. */
   prepare(): void;
+  /** Fetches bundled files that are too large to wait for, so that they too are there offline. */
+  keepOffline(assets: readonly number[]): void;
   /** Tells a browser the interface's language, from which it picks a screen reader's voice and the forms of Han characters. */
   declareLanguage(tag: string): void;
   /** Has a browser name a control when the pointer rests on it. */
