@@ -1,5 +1,6 @@
 import type { RemoteNotebook } from '../api/sync';
 import type { LocalEntry, SyncRecord } from './ports';
+import { hasGoneBack } from './versions';
 
 export type Step = 'none' | 'upload' | 'download' | 'conflict' | 'purge' | 'remove' | 'forget';
 
@@ -24,6 +25,7 @@ export function nextStep(entry: LocalEntry, remote?: RemoteNotebook): Step {
     return seen && remote.binned ? 'none' : 'download';
   }
   if (!remote) return 'upload';
-  if (!hasUnsyncedEdits(entry)) return seen ? 'none' : remote.purged ? 'remove' : 'download';
+  const isAhead = hasUnsyncedEdits(entry) || hasGoneBack(remote.version, record?.version);
+  if (!isAhead) return seen ? 'none' : remote.purged ? 'remove' : 'download';
   return seen || remote.purged ? 'upload' : 'conflict';
 }

@@ -1,4 +1,6 @@
+import { nextStep } from '../nextStep';
 import { SyncSchedule } from '../SyncSchedule';
+import { versionAfter } from '../versions';
 import { aWorld } from './world';
 
 const seeded = (seed) => () => (seed = (Math.imul(seed, 1664525) + 1013904223) >>> 0) / 2 ** 32;
@@ -65,6 +67,40 @@ test('lost replies never make a device conflict with itself', async () => {
     await device.syncer.sync().catch(ignore);
     expect(device.conflicts()).toEqual([]);
   }
+});
+
+test('a server that is restored from a backup takes no edit from a device', async () => {
+  const world = aWorld(seeded(1));
+  const [current, stale] = [world.addDevice(), world.addDevice()];
+  const write = (device, edits) => {
+    device.put('notebook', edits);
+    return device.syncer.sync();
+  };
+  await write(current, [1]);
+  await stale.syncer.sync();
+  const backup = world.server.get('notebook');
+  await write(current, [1, 2]);
+
+  world.server.set('notebook', backup);
+  await current.syncer.sync();
+  expect(holdings(current.notebooks)).toEqual({ notebook: [1, 2] });
+
+  await write(stale, [1, 3]);
+  await current.syncer.sync();
+  await current.syncer.resolve(current.conflicts()[0], 'device');
+  for (const { syncer, notebooks } of [current, stale]) {
+    await syncer.sync();
+    expect(Object.values(holdings(notebooks))).toEqual([
+      [1, 2],
+      [1, 3],
+    ]);
+  }
+});
+
+test('versions that are bare UUIDs are followed without a question', () => {
+  const entry = { notebook: { revision: 1 }, record: { revision: 1, version: '90000000-0000' } };
+  for (const version of ['10000000-0000', versionAfter(entry.record.version)])
+    expect(nextStep(entry, { version })).toBe('download');
 });
 
 test('a failure is retried after 5 s, 30 s and 2 min, and is then final', async () => {

@@ -1,5 +1,6 @@
 import { ApiFailure } from '../../api/ApiFailure';
 import { Syncer } from '../Syncer';
+import { versionAfter } from '../versions';
 
 /** A server and its devices in memory. A notebook's content is the list of the edits made to it. */
 export function aWorld(random: () => number) {
@@ -19,7 +20,13 @@ export function aWorld(random: () => number) {
 
   function write(id, version, fields) {
     if (server.has(id) && server.get(id).version !== version) throw new ApiFailure('conflict');
-    server.set(id, { id, title: id, version: `v${++serial}`, writeId: null, ...fields });
+    server.set(id, {
+      id,
+      title: id,
+      version: versionAfter(server.get(id)?.version),
+      writeId: null,
+      ...fields,
+    });
     return server.get(id);
   }
 
