@@ -1,6 +1,6 @@
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { File } from 'expo-file-system';
-import { createElement, useSyncExternalStore, type ReactElement } from 'react';
+import { createElement, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { Watched } from '@/engine/events';
 
@@ -57,5 +57,8 @@ export const connect: Connect = (onReply, onStopped) => {
 /** Mounted once, at the app's root. */
 export function PdfHostView(): ReactElement | null {
   const props = useSyncExternalStore(bridge.subscribe, bridge.get);
-  return props ? createElement(PdfWebView, { ...props, dom: { containerStyle: HIDDEN } }) : null;
+  const [key, setKey] = useState(0);
+  // Expo would only reload it, but Android cannot use a web view again once it has ended its process.
+  const dom = { containerStyle: HIDDEN, onRenderProcessGone: () => setKey(key + 1) };
+  return props ? createElement(PdfWebView, { ...props, key, dom }) : null;
 }
