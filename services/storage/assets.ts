@@ -24,11 +24,28 @@ async function existingAsset(id: Id): Promise<Asset> {
   return asset;
 }
 
-/** Stores bytes once, whoever adds them how often. `read` is called twice: to hash them, and to copy them. */
-export async function storeAsset(
+type AssetDetails = Pick<Asset, 'kind' | 'mime' | 'durationMs'>;
+
+/** By hash. On a phone, a second writer would empty the file that the first one's row is about to name. */
+const beingStored = new Map<string, Promise<Asset>>();
+
+async function addAsset(
   read: () => Chunks,
-  details: Pick<Asset, 'kind' | 'mime' | 'durationMs'>,
+  { kind, mime, bytes, durationMs, hash }: Omit<Asset, 'id'>,
 ): Promise<Asset> {
+  const id = assetIdOf(hash);
+  const known = await readAsset(id);
+  if (known) return known;
+
+  // The file comes first, so that a row never names bytes that are not there.
+  await assetFiles.write(hash, read());
+  const row = [id, kind, mime, bytes, durationMs ?? null, hash];
+  await query((database) => database.runAsync('INSERT INTO assets VALUES (?, ?, ?, ?, ?, ?)', row));
+  return existingAsset(id);
+}
+
+/** Stores bytes once, whoever adds them how often. `read` is called twice: to hash them, and to copy them. */
+export async function storeAsset(read: () => Chunks, details: AssetDetails): Promise<Asset> {
   const digest = sha256.create();
   let bytes = 0;
   for await (const chunk of read()) {
@@ -36,23 +53,11 @@ export async function storeAsset(
     bytes += chunk.length;
   }
   const hash = bytesToHex(digest.digest());
-  const id = assetIdOf(hash);
-  const known = await readAsset(id);
-  if (known) return known;
-
-  // The file comes first, so that a row never names bytes that are not there.
-  await assetFiles.write(hash, read());
-  await query((database) =>
-    database.runAsync('INSERT OR IGNORE INTO assets VALUES (?, ?, ?, ?, ?, ?)', [
-      id,
-      details.kind,
-      details.mime,
-      bytes,
-      details.durationMs ?? null,
-      hash,
-    ]),
-  );
-  return existingAsset(id);
+  const storing =
+    beingStored.get(hash) ??
+    addAsset(read, { ...details, bytes, hash }).finally(() => beingStored.delete(hash));
+  beingStored.set(hash, storing);
+  return storing;
 }
 
 export const readAssetBytes = async (id: Id): Promise<Uint8Array> =>

@@ -27,11 +27,13 @@ export async function storeEdits(
   await transaction(async (database) => {
     await putPages(database, notebookId, pages.map(subjectOf));
     const keys = await touchPages(database, notebookId, [...new Set(touched)]);
-    await deleteObjects(database, keys, objects.filter(({ after }) => !after).map(subjectOf));
+    // An edit to a page that was deleted for good must not keep all the others from being saved.
+    const kept = objects.filter((object) => keys.has(subjectOf(object).pageId));
+    await deleteObjects(database, keys, kept.filter(({ after }) => !after).map(subjectOf));
     await putObjects(
       database,
       keys,
-      objects.flatMap(({ after }) => after ?? []),
+      kept.flatMap(({ after }) => after ?? []),
     );
     for (const { before, after, origin } of pages) {
       if (after || !before) continue;

@@ -1,6 +1,6 @@
 import { addPageAfter, deletePage } from '@/engine/document/pageEdits';
 import { newNotebook } from '@/engine/library/newNotebook';
-import { listBinnedPages, setNotebookBinned } from '@/services/storage/bin';
+import { listBinnedPages, purgePage, setNotebookBinned } from '@/services/storage/bin';
 import { query } from '@/services/storage/database';
 import { listNotebooks, readContents } from '@/services/storage/notebooks';
 import { storeNotebook } from '@/services/storage/storeNotebook';
@@ -69,6 +69,16 @@ test('a page deleted before its first save still comes back with its ink', async
   await saveAll();
   expect((await readContents(id)).pages).toHaveLength(2);
   expect(await stored(added.id)).toHaveLength(1);
+});
+
+test('an edit to a page that was deleted for good does not stop the saving of others', async () => {
+  const added = addPageAfter(document, page);
+  deletePage(document, added);
+  await saveAll();
+  await purgePage(id, added.id);
+  await document.receive({ put: [line(added.id), line(page.id)] });
+  expect(await saveAll()).toBe(true);
+  expect(await stored()).toHaveLength(1);
 });
 
 test('undoing "add page" puts nothing in the bin', async () => {
