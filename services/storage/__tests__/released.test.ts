@@ -3,22 +3,34 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { readNotebookFile } from '@/engine/file/readNotebookFile';
+import { hasUnsyncedEdits } from '@/engine/sync/nextStep';
 
 import { readAsset } from '../assets';
 import { importedFaces, readFonts } from '../fonts';
+import { readLastView } from '../lastView';
 import { listNotebooks, readContents } from '../notebooks';
+import { searchLibrary } from '../search';
+import { sweepStorage } from '../sweep';
+import { listSyncEntries } from '../syncRecords';
+
+jest.mock('../../files/assetFiles', () => ({ assetFiles: { list: async () => [] } }));
 
 const RELEASE = 'testing/released/1.0';
 
 const objectsOf = async (contents) =>
   [...(await contents.objectsOf(contents.pages[0].id))].sort((a, b) => a.z - b.z);
 
-test('the notebook file and the database of release 1.0 open whole, and agree', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'released-'));
+const folder = mkdtempSync(join(tmpdir(), 'released-'));
+beforeAll(async () => {
   copyFileSync(`${RELEASE}/app.db`, (process.env.TEST_DATABASE = join(folder, 'app.db')));
+  await sweepStorage();
+  delete process.env.TEST_DATABASE;
+});
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test('the notebook file and the database of release 1.0 open whole, and agree', async () => {
   const file = await readNotebookFile(readFileSync(`${RELEASE}/notebook.hnp`));
   const stored = await readContents((await listNotebooks())[0].id);
-  delete process.env.TEST_DATABASE;
 
   const objects = await objectsOf(file);
   expect(objects).toMatchObject([
@@ -44,7 +56,7 @@ test('the notebook file and the database of release 1.0 open whole, and agree', 
   ]);
   expect(file.pages).toMatchObject([
     { paperColor: 'cream' },
-    { templateDate: '2027-01-04' },
+    { templateKind: 'weekly', templateDate: '2027-01-04', weekStart: 1, language: 'en' },
     { pdfPageNo: 1 },
   ]);
   expect(await objectsOf(stored)).toEqual(objects);
@@ -56,5 +68,12 @@ test('the notebook file and the database of release 1.0 open whole, and agree', 
   expect(file.assets).toHaveLength(6);
   for (const { id } of file.assets)
     expect((await readAsset(id)).bytes).toBe((await file.assetBytes(id)).length);
-  rmSync(folder, { recursive: true });
+});
+
+test('the database of release 1.0 is still synced, searchable and open where it was left', async () => {
+  const [entry] = await listSyncEntries('another account');
+  expect(hasUnsyncedEdits(entry)).toBe(false);
+  expect((await searchLibrary('cell wal', 30)).results).toMatchObject([{ page: { number: 1 } }]);
+  expect((await searchLibrary('biology', 30)).results).toMatchObject([{ page: { number: 3 } }]);
+  expect(await readLastView(entry.id)).toMatchObject({ pageId: (await readContents(entry.id)).pages[0].id });
 });
