@@ -50,16 +50,18 @@ export class Destinations {
     return valueAt(holder, 'Dest') ?? (isNamed(action, 'S', 'GoTo') ? valueAt(action, 'D') : undefined);
   }
 
-  /** Also makes a destination that gives its page by number name the page itself, since the numbers change. */
   isKept(destination: PDFObject): boolean {
-    const name = nameOf(destination);
-    const found = this.catalog.context.lookup(name === undefined ? destination : this.named.get(name));
-    const view = found instanceof PDFArray ? found : valueAt(asDict(found), 'D');
-    if (!(view instanceof PDFArray)) return false;
-    const first = view.get(0);
-    const page = first instanceof PDFNumber ? this.sourcePages[first.asNumber()] : first;
-    if (page) view.set(0, page);
-    return this.kept.has(page);
+    const page = this.pageOf(this.viewOf(destination));
+    return !!page && this.kept.has(page);
+  }
+
+  /** Makes a link or an outline item that gives its page by number name the page itself, since the numbers change. */
+  pin(object: PDFObject): void {
+    const holder = asDict(object);
+    const destination = holder && this.of(holder);
+    const view = destination && this.viewOf(destination);
+    const page = this.pageOf(view);
+    if (page) view?.set(0, page);
   }
 
   /** Removes the names of places on pages that are gone. */
@@ -70,5 +72,17 @@ export class Destinations {
     const tree = dictAt(dictAt(catalog, 'Names'), 'Dests');
     const Names = this.inTree.filter(([, value]) => this.isKept(value)).flat();
     if (tree) update(tree, { Names, Kids: undefined, Limits: undefined });
+  }
+
+  private viewOf(destination: PDFObject): PDFArray | undefined {
+    const name = nameOf(destination);
+    const found = this.catalog.context.lookup(name === undefined ? destination : this.named.get(name));
+    const view = found instanceof PDFArray ? found : valueAt(asDict(found), 'D');
+    return view instanceof PDFArray ? view : undefined;
+  }
+
+  private pageOf(view: PDFArray | undefined): PDFObject | undefined {
+    const first = view?.get(0);
+    return first instanceof PDFNumber ? this.sourcePages[first.asNumber()] : first;
   }
 }

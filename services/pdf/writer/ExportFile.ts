@@ -6,10 +6,13 @@ import type { PlainCopy } from '../host/plainCopy';
 import type { Surroundings } from '../host/surroundings';
 import type { ExportLink, ExportOp, ExportPlan, PageMarks } from '../protocol';
 import { dropMadeLooks } from './appearance';
+import { contentText } from './contentText';
 import { ContentWriter } from './ContentWriter';
 import { takeCoveredAnnotations } from './coveredAnnotations';
+import { Destinations } from './Destinations';
 import { dropPages, pruneForm } from './dropPages';
 import { Embedder } from './Embedder';
+import { enclosureOf } from './enclosure';
 import { collectGarbage, copyOf, dictAt, itemsAt, update } from './objects';
 import { arrangePages, type OutputPage } from './pageTree';
 import { pruneResources } from './pruneResources';
@@ -60,9 +63,16 @@ export class ExportFile {
     const { context, catalog } = this.document;
     this.embedder.writeFonts();
     this.pages.forEach(({ dict }, at) => this.plan.pages[at].mayHaveMarks && dropMadeLooks(dict));
-    const hasDropped = this.source && dropPages(catalog, this.source.pageRefs, this.pages);
+    const sourcePages = this.source?.pageRefs ?? [];
+    const kept = new Set(this.pages.map(({ ref }) => ref));
+    const dropped = sourcePages.filter((ref) => !kept.has(ref));
+    const destinations = new Destinations(catalog, sourcePages, kept);
+    if (dropped.length) dropPages(catalog, dropped, this.pages, destinations);
     pruneForm(catalog, this.pages);
-    collectGarbage(context, hasDropped ? pruneResources : undefined);
+    collectGarbage(context, (object) => {
+      destinations.pin(object);
+      if (dropped.length) pruneResources(object);
+    });
     // Blend modes and object streams need a later version than an old source may state.
     if (context.header.getVersionString() < '1.7') context.header = PDFHeader.forVersion(1, 7);
     return serialize(context);
@@ -93,10 +103,10 @@ export class ExportFile {
     update(Resources, { XObject });
 
     const stream = (text: string): PDFRef => context.register(context.stream(text));
-    const after = stream(`\nQ\n${placings.join('\n')}\n`);
+    const { before, after } = enclosureOf(contentText(dict));
     update(dict, {
       Resources,
-      Contents: [stream('q\n'), ...itemsAt(dict, 'Contents'), after],
+      Contents: [stream(before), ...itemsAt(dict, 'Contents'), stream(`${after}${placings.join('\n')}\n`)],
       Thumb: undefined,
     });
   }

@@ -1,6 +1,6 @@
 import { PDFNumber, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
 
-import { Destinations } from './Destinations';
+import type { Destinations } from './Destinations';
 import { asDict, dictAt, isNamed, itemsAt, remove, update } from './objects';
 import type { OutputPage } from './pageTree';
 
@@ -67,18 +67,14 @@ export function pruneForm(catalog: PDFDict, pages: readonly OutputPage[]): void 
   if (form) pruneFields(form, 'Fields', new Set(pages.flatMap(({ dict }) => itemsAt(dict, 'Annots'))));
 }
 
-/** Cuts every tie to the source's pages that are not among `pages`. Says whether there were any. */
+/** Cuts every tie that the document and the `pages` that stay have to the `dropped` ones. */
 export function dropPages(
   catalog: PDFDict,
-  sourcePages: readonly PDFRef[],
+  dropped: readonly PDFRef[],
   pages: readonly OutputPage[],
-): boolean {
+  destinations: Destinations,
+): void {
   const { context } = catalog;
-  const kept = new Set(pages.map(({ ref }) => ref));
-  const dropped = sourcePages.filter((ref) => !kept.has(ref));
-  if (!dropped.length) return false;
-
-  const destinations = new Destinations(catalog, sourcePages, kept);
   for (const { dict } of pages) {
     const Annots = itemsAt(dict, 'Annots').filter((item) => {
       const annotation = asDict(context.lookup(item));
@@ -96,5 +92,4 @@ export function dropPages(
   remove(dictAt(catalog, 'AcroForm'), 'XFA', 'CO');
   remove(catalog, ...WHOLE_DOCUMENT);
   for (const ref of dropped) context.delete(ref);
-  return true;
 }

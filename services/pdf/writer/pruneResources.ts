@@ -1,13 +1,7 @@
-import {
-  arrayAsString,
-  decodePDFRawStream,
-  PDFRawStream,
-  PDFStream,
-  type PDFDict,
-  type PDFObject,
-} from '@cantoo/pdf-lib';
+import type { PDFDict, PDFObject } from '@cantoo/pdf-lib';
 
-import { asDict, copyOf, dictAt, isNamed, itemsAt, update } from './objects';
+import { contentText } from './contentText';
+import { asDict, copyOf, dictAt, isNamed, update } from './objects';
 
 /** The kinds of resource that can hold what a page shows. */
 const KINDS = ['XObject', 'Pattern', 'Shading', 'Font'];
@@ -16,24 +10,13 @@ const NAME = /\/[^\0\s/[\]<>(){}%]*/g;
 const unescaped = (name: string): string =>
   name.replace(/#([\da-f]{2})/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
 
-function contentsOf(owner: PDFObject, dict: PDFDict): (PDFObject | undefined)[] {
-  if (owner instanceof PDFStream) return [owner];
-  const items = [...itemsAt(dict, 'Contents'), ...(dictAt(dict, 'CharProcs')?.values() ?? [])];
-  return items.map((item) => dict.context.lookup(item));
-}
-
-function namesIn(stream: PDFObject | undefined): string[] {
-  if (!(stream instanceof PDFRawStream)) return [];
-  return (arrayAsString(decodePDFRawStream(stream).decode()).match(NAME) ?? []).map(unescaped);
-}
+const namesIn = (owner: PDFObject): string[] => (contentText(owner).match(NAME) ?? []).map(unescaped);
 
 /** A form or a Type 3 font with no resources of its own draws with its page's. */
 function namesBorrowedBy(resource: PDFObject | undefined): string[] {
   const dict = asDict(resource);
   const draws = isNamed(dict, 'Subtype', 'Form') || isNamed(dict, 'Subtype', 'Type3');
-  return resource && dict && draws && !dictAt(dict, 'Resources')
-    ? contentsOf(resource, dict).flatMap(namesIn)
-    : [];
+  return resource && dict && draws && !dictAt(dict, 'Resources') ? namesIn(resource) : [];
 }
 
 function narrowed(resources: PDFDict, names: Set<string>): PDFDict {
@@ -61,8 +44,7 @@ function narrowed(resources: PDFDict, names: Set<string>): PDFDict {
 export function pruneResources(owner: PDFObject): void {
   const dict = asDict(owner);
   const resources = dictAt(dict, 'Resources');
-  if (dict && resources)
-    update(dict, { Resources: narrowed(resources, new Set(contentsOf(owner, dict).flatMap(namesIn))) });
+  if (dict && resources) update(dict, { Resources: narrowed(resources, new Set(namesIn(owner))) });
 
   // A form's default resources may be that same list, and need only its fonts.
   const defaults = dictAt(dict, 'DR');

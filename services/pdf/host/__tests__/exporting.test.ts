@@ -1,6 +1,7 @@
 /** @jest-environment-options {"customExportConditions": []} */
 import { randomBytes } from 'node:crypto';
 import { statSync } from 'node:fs';
+import { deflateSync } from 'node:zlib';
 
 import { degrees, PDFName } from '@cantoo/pdf-lib';
 
@@ -48,6 +49,32 @@ withTools(
   },
 );
 
+const DOUBLED = '2 0 0 2 0 0 cm';
+const FLATE = { Filter: 'FlateDecode' };
+const squares = Array.from({ length: 500 }, (_, at) => `${at} 0 5 5 re f`).join(' ');
+
+withTools.each([
+  ['saves its state more often than it restores it', `${DOUBLED} q 0 0 9 9 re W n q`],
+  ['restores more often than it saves', `Q Q ${DOUBLED}`],
+  ['has operators in its text, names and comments', `${DOUBLED} q /Q MP BT (\\) (Q) Q) Tj ET % Q\n`],
+  ['has operators in a picture', `${DOUBLED} q BI /W 4 /H 1 /BPC 8 /CS /G ID Q (Q EI`],
+  ['ends in the middle of a word', `${DOUBLED} q BT [(Less`],
+  ['ends in the middle of a path', '0 0 m 400 0 l 400 500 l 0'],
+  ['is cut off', deflateSync(`${DOUBLED} q ${squares}`).subarray(0, 400), FLATE],
+  ['is empty, though it is said to be compressed', '', FLATE],
+  ['cannot be decoded', 'Not compressed at all', FLATE],
+])('a mark keeps its spot in a range, on a page whose content %s', async (_, content, entries = {}) => {
+  const source = asFile(
+    await aPdf(2, ({ context }, [{ node }]) =>
+      node.set(PDFName.of('Contents'), context.register(context.stream(content, entries))),
+    ),
+  );
+  const [page] = await pagesOf(source);
+  const file = await exported(source, [{ ...page, ...CORNER }]);
+  for (const picture of [popplerPage(file.uri, 1), await shown(file, page)])
+    expect(boxOfPixels(picture, isMark)).toEqual([10, 20, 40, 35]);
+});
+
 withTools('a highlight tints a scan and leaves its print black, here and in another viewer', async () => {
   const source = asFile(
     await aPdf(1, ({ context }, [{ node }]) => {
@@ -89,6 +116,18 @@ test('links and the outline follow their pages through reordering, copying and d
   expect(await linkAt(file, pages[0], 20)).toMatchObject({ destination: { pageNo: 4 } });
   expect(await linkAt(file, pages[0], 60)).toEqual({ url: 'https://example.com/(%C3%BC)' });
   expect((await ask('outline', file)).map(({ link }) => link.destination.pageNo)).toEqual([3, 4, 2]);
+});
+
+test('a link that gives its page by number follows it when a page is put before it', async () => {
+  const source = asFile(
+    await aPdf(3, ({ context }, [{ node }]) =>
+      node.addAnnot(
+        context.register(context.obj({ Subtype: 'Link', Rect: [50, 0, 99, 40], Dest: [1, 'Fit'] })),
+      ),
+    ),
+  );
+  const file = await exported(source, [BLANK, ...(await pagesOf(source))]);
+  expect(await linkAt(file, (await pagesOf(file))[1], 480)).toMatchObject({ destination: { pageNo: 3 } });
 });
 
 withTools('nothing of a page that is left out stays in the file', async () => {
