@@ -1,4 +1,4 @@
-import { PDFNumber, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFNumber, PDFRef, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
 import type { Destinations } from './Destinations';
 import { asDict, dictAt, isNamed, itemsAt, remove, update } from './objects';
@@ -55,16 +55,24 @@ function pruneFields(
   seen.add(parent);
   const kept = itemsAt(parent, key).filter((ref) => {
     const field = asDict(parent.context.lookup(ref));
-    return shown.has(ref) || (field && !seen.has(field) && pruneFields(field, 'Kids', shown, seen));
+    if (shown.has(ref)) return true;
+    if (!field || seen.has(field)) return false;
+    const hasShownKid = pruneFields(field, 'Kids', shown, seen);
+    // A button that resets or sends the form may name it too, and would keep its value in the file.
+    if (!hasShownKid && ref instanceof PDFRef) parent.context.delete(ref);
+    return hasShownKid;
   });
   update(parent, { [key]: kept });
   return kept.length > 0;
 }
 
+const annotationsOn = (pages: readonly OutputPage[]): Set<PDFObject> =>
+  new Set(pages.flatMap(({ dict }) => itemsAt(dict, 'Annots')));
+
 /** Takes the fields that no page shows any more out of the document's form. */
 export function pruneForm(catalog: PDFDict, pages: readonly OutputPage[]): void {
   const form = dictAt(catalog, 'AcroForm');
-  if (form) pruneFields(form, 'Fields', new Set(pages.flatMap(({ dict }) => itemsAt(dict, 'Annots'))));
+  if (form) pruneFields(form, 'Fields', annotationsOn(pages));
 }
 
 /** Cuts every tie that the document and the `pages` that stay have to the `dropped` ones. */
@@ -91,5 +99,8 @@ export function dropPages(
 
   remove(dictAt(catalog, 'AcroForm'), 'XFA', 'CO');
   remove(catalog, ...WHOLE_DOCUMENT);
-  for (const ref of dropped) context.delete(ref);
+  const shown = annotationsOn(pages);
+  const theirAnnotations = dropped.flatMap((ref) => itemsAt(asDict(context.lookup(ref)), 'Annots'));
+  for (const ref of [...dropped, ...theirAnnotations])
+    if (ref instanceof PDFRef && !shown.has(ref)) context.delete(ref);
 }

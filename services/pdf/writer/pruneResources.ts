@@ -4,7 +4,7 @@ import { contentText } from './contentText';
 import { asDict, copyOf, dictAt, isNamed, update } from './objects';
 
 /** The kinds of resource that can hold what a page shows. */
-const KINDS = ['XObject', 'Pattern', 'Shading', 'Font'];
+const KINDS = ['XObject', 'Pattern', 'Shading', 'Font', 'ExtGState'];
 const NAME = /\/[^\0\s/[\]<>(){}%]*/g;
 
 const unescaped = (name: string): string =>
