@@ -8,6 +8,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { UNUSED_ASSET_MS } from '@/constants/serverLimits';
+import { hasGoneBack } from '@/engine/sync/versions';
 import { aNotebookFile, spawnServer } from '@/testing/server';
 
 import { sweep } from '../chores';
@@ -33,6 +34,8 @@ test('a write needs the current version, and a repeated one is no conflict', asy
   const { version } = await user.json(`GET ${path}/version`);
   const tombstone = await user.json(`DELETE ${path}`, undefined, { 'if-match': version });
   assert.equal(tombstone.purged, true);
+  assert.equal(hasGoneBack(tombstone.version, first.version), false);
+  assert.equal(hasGoneBack(first.version, tombstone.version), true);
   assert.equal(await user.status(`GET ${path}`), 410);
   assert.equal(await user.status(`PUT ${path}`, file, { 'if-match': version }), 409);
   assert.equal(await user.status(`PUT ${path}`, file, { 'if-match': tombstone.version }), 200);

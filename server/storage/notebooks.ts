@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { NOTEBOOKS_PER_ACCOUNT, REPLACED_FILE_MS } from '@/constants/serverLimits';
 import type { RemoteNotebook, Write } from '@/engine/api/sync';
+import { versionAfter } from '@/engine/sync/versions';
 
 import type { Context } from '../context';
 import { chunksOf } from '../database/chunks';
@@ -84,8 +83,7 @@ export async function writeNotebook(
     const next: Row<'notebooks'> = {
       userId,
       id,
-      // A counter could come round again after a backup is restored, and pass for a version that it is not.
-      version: randomUUID(),
+      version: versionAfter(current?.version),
       writeId: write.writeId ?? null,
       device: write.device,
       editedAt: write.editedAt ? Date.parse(write.editedAt) : Date.now(),
