@@ -13,6 +13,7 @@ import { NoticeBar } from './NoticeBar';
 import { Row } from './Row';
 import { TRANSITION } from './transition';
 import { Typography } from './Typography';
+import { useIsCovered } from './useIsCovered';
 
 export interface Closable {
   readonly onClose: () => void;
@@ -37,6 +38,7 @@ const STICKY_HEADER = [0];
 export function Sheet({ title, tall = false, pinned, clear, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCovered = useIsCovered();
   const insets = useSafeAreaInsets();
   const tallPoints = useWindowDimensions().height < HIGH_WINDOW ? TALL.lowWindow : TALL.highWindow;
   const padding = { paddingBottom: insets.bottom + SPACE.lg };
@@ -57,6 +59,7 @@ export function Sheet({ title, tall = false, pinned, clear, onClose, children }:
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

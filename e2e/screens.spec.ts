@@ -40,6 +40,9 @@ for (const [name, viewport, colorScheme] of [
       await check(sheet);
       await closeSheet(page);
     }
+    for (const name of ['Pages', 'Add page']) await press(page, name);
+    await check('New page');
+    await press(page, 'Insert page');
     await press(page, 'Back');
     for (const tab of ['Library', 'Search', 'Content library', 'Settings']) {
       await press(page, tab, 'tab');
