@@ -1,6 +1,7 @@
+import { AlphaType, ColorType } from '@shopify/react-native-skia';
+
 import { heightOf, widthOf, type Rect } from '@/engine/geometry/rect';
 
-import type { HeapSurface } from '../paint/HeapSurface';
 import type { Raster } from '../paint/Raster';
 import type { Bitmap } from './display';
 
@@ -21,7 +22,15 @@ function addCanvas(plane: HTMLElement, { pixels }: Raster): HTMLCanvasElement {
 }
 
 function copy(raster: Raster, area: Rect, context: CanvasImageData | null): void {
-  if (context) (raster.surface as HeapSurface).copyTo(context, raster.local(area));
+  const { minX, minY } = raster.local(area);
+  const format = {
+    width: widthOf(area),
+    height: heightOf(area),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  };
+  const { buffer } = raster.canvas.readPixels(minX, minY, format) as Uint8Array<ArrayBuffer>;
+  context?.putImageData(new ImageData(new Uint8ClampedArray(buffer), format.width), minX, minY);
 }
 
 /** A 2D canvas takes a small change cheaply, but costs the main thread something in every frame for as long as it exists. */

@@ -1,9 +1,8 @@
-import { ClipOp, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
+import { ClipOp, Skia, type SkCanvas, type SkSurface } from '@shopify/react-native-skia';
 
 import type { DrawOp } from '@/engine/drawing/ops';
 import { heightOf, widthOf, type Rect } from '@/engine/geometry/rect';
 
-import { makeSurface } from './makeSurface';
 import type { PaintTarget } from './painter';
 import { missingFor, paintOps } from './paintOps';
 import type { Steps } from './scheduler';
@@ -38,7 +37,7 @@ export class Raster {
     readonly pixels: Rect,
     readonly scale: number,
   ) {
-    const surface = makeSurface(widthOf(pixels), heightOf(pixels));
+    const surface = Skia.Surface.Make(widthOf(pixels), heightOf(pixels));
     if (!surface) throw new Error('There is no memory left to draw in');
     this.surface = surface;
     this.canvas = surface.getCanvas();

@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 
 import type { FillOp, LineOp } from '@/engine/drawing/ops';
 
-import { drawPath } from './drawPath';
 import type { OpPainter } from './painter';
+import { pathCommands } from './pathCommands';
 import { BLEND_MODES } from './skiaValues';
 
 // A page uses few styles, and setting one up costs more calls into Skia than drawing with it.
@@ -39,6 +39,9 @@ function paintFor(op: FillOp | LineOp): SkPaint {
 
 export const pathPainter: OpPainter<FillOp | LineOp> = {
   draw(op, { canvas }) {
-    if (op.path.length) drawPath(canvas, op.path, paintFor(op));
+    const path = op.path.length ? Skia.Path.MakeFromCmds(pathCommands(op.path)) : null;
+    if (!path) return;
+    canvas.drawPath(path, paintFor(op));
+    path.dispose();
   },
 };
