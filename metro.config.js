@@ -5,6 +5,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so start-up does not pay for every feature.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // expo-sqlite's worker on the web gets our subclass of its file pool.
 const STAND_INS = new Map([
   ['./wa-sqlite/AccessHandlePoolVFS', join(__dirname, 'services/storage/browserFilePool.ts')],
