@@ -1,12 +1,12 @@
 import { TEXT_BOX, TEXT_METRICS } from '@/constants/text';
 
 import type { NotebookDocument } from '../document/NotebookDocument';
-import { invert, mapPoint } from '../geometry/matrix';
+import { invert, mapPoint, mapRect } from '../geometry/matrix';
 import { clamp, distance, type Point } from '../geometry/point';
 import { centerOf, contains, inflate } from '../geometry/rect';
 import type { Frame } from '../model/object';
 import type { Page } from '../model/page';
-import { frameMatrix } from '../objects/frame';
+import { frameMatrix, frameRect } from '../objects/frame';
 import { flowOf } from './boxFlow';
 import type { TextLook } from './format';
 import { insetOf } from './lists';
@@ -87,6 +87,9 @@ export function fitTextBox(typesetter: Typesetter, object: TextObject, page: Pag
   const framed = resized(object, w, h, { x: 0, y: Math.abs(top) < 1e-6 ? 0 : top });
   return withPayload(framed, { fitted: !loading });
 }
+
+export const runsPastFoot = (object: TextObject, page: Page): boolean =>
+  mapRect(frameMatrix(object), inflate(frameRect(object), -object.payload.box.padding)).maxY > page.height;
 
 /** The box with the tick box that is nearest to a point on the page toggled, if one lies within `reach`. */
 export function tickedAt(

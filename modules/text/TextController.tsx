@@ -10,6 +10,7 @@ import { notify } from '@/components/notices';
 import { TEXT_MAX_LENGTH } from '@/constants/text';
 import { contains, heightOf } from '@/engine/geometry/rect';
 import { pageRect } from '@/engine/model/page';
+import { runsPastFoot } from '@/engine/text/box';
 import { TextTool } from '@/engine/tools/TextTool';
 import { useDerived, useSignal } from '@/hooks/useWatched';
 import { travel, useActiveTool, useEditor } from '@/modules/notebook';
@@ -57,6 +58,15 @@ export function TextController(): ReactElement {
   useSignal(session.tooLong, () =>
     notify({ isError: true, message: t('text.tooLong', { most: TEXT_MAX_LENGTH }) }),
   );
+
+  const isCutOff = useDerived(session.state, () => {
+    const object = session.state.get()?.object;
+    const page = object && stage.document.page(object.pageId);
+    return !!page && runsPastFoot(object, page);
+  });
+  useEffect(() => {
+    if (isCutOff) notify({ message: t('text.pastFoot') });
+  }, [isCutOff, t]);
 
   const [caret, setCaret] = useState<KeyFieldProps['caret']>();
   function followCaret(): void {
