@@ -211,3 +211,27 @@ test('text takes its seat on the lines when the paper changes, and Undo puts it 
   await press(page, 'Undo');
   expect((await exported(page)).objects).toMatchObject([{ y: unruled.y, h: unruled.h }]);
 });
+
+test('text that runs past the foot of the page is announced', async ({ page }) => {
+  await startTyping(page);
+  const notice = page.getByText('The text runs past the foot of the page');
+  await page.keyboard.insertText('line\n'.repeat(10));
+  await expectInk(page, AREA);
+  await expect(notice).toBeHidden();
+  await page.keyboard.insertText('line\n'.repeat(40));
+  await expect(notice).toBeVisible();
+});
+
+test('keys that wrap every line again leave the pixels of a fresh painting', async ({ page }) => {
+  await startTyping(page);
+  await page.keyboard.insertText('the quick brown fox jumps over the lazy dog. '.repeat(12));
+  await page.keyboard.press('Control+Home');
+  await page.keyboard.type('pack my box with five dozen jugs ');
+  await press(page, 'Done');
+  await page.waitForTimeout(1500);
+  const typed = await pixelsOf(page, AREA);
+  await reopen(page);
+  await press(page, 'Text');
+  await expectInk(page, AREA);
+  await expect.poll(async () => differingPixels(typed, await pixelsOf(page, AREA))).toBe(0);
+});

@@ -10,11 +10,15 @@ interface PaintJob {
 }
 
 export const BACKGROUND = 1000;
+/** For what must show in the coming frame. */
+export const URGENT = -1000;
 const SLICE_MS = 4;
+const URGENT_SLICE_MS = 8;
 
 const jobs = new Set<PaintJob>();
 const waiting = new WeakSet<PaintJob>();
 let scheduled = false;
+let hurrying = false;
 let backgroundPaused = false;
 
 function mostUrgent(): PaintJob | undefined {
@@ -28,7 +32,8 @@ function mostUrgent(): PaintJob | undefined {
 }
 
 function advance(job: PaintJob, deadline: number): void {
-  while (jobs.has(job) && performance.now() < deadline) {
+  const { priority } = job;
+  while (jobs.has(job) && job.priority === priority && performance.now() < deadline) {
     const { done, value: loading } = job.steps.next();
     if (done) jobs.delete(job);
     if (!loading) continue;
@@ -41,15 +46,21 @@ function advance(job: PaintJob, deadline: number): void {
   }
 }
 
-function runSlice(): void {
-  scheduled = false;
-  const deadline = performance.now() + SLICE_MS;
+function work(duration: number, upToPriority: number): void {
+  const deadline = performance.now() + duration;
   try {
-    for (let job = mostUrgent(); job && performance.now() < deadline; job = mostUrgent())
+    for (let job = mostUrgent(); job && job.priority <= upToPriority; job = mostUrgent()) {
+      if (performance.now() >= deadline) return;
       advance(job, deadline);
+    }
   } finally {
     wake();
   }
+}
+
+function runSlice(): void {
+  scheduled = false;
+  work(SLICE_MS, Infinity);
 }
 
 function wake(): void {
@@ -64,6 +75,16 @@ export function schedulePaint(job: PaintJob): () => void {
   jobs.add(job);
   wake();
   return () => void jobs.delete(job);
+}
+
+/** Runs the urgent jobs at the end of this event, since a browser would draw a frame before the next slice. */
+export function hurryPainting(): void {
+  if (hurrying) return;
+  hurrying = true;
+  queueMicrotask(() => {
+    hurrying = false;
+    work(URGENT_SLICE_MS, URGENT);
+  });
 }
 
 /** Painting for what is out of sight waits while the pen is down. */

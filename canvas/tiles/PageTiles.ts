@@ -9,7 +9,7 @@ import type { CanvasObject } from '@/engine/objects/registry';
 import type { PageBox } from '../display/display';
 import { MotionLayer } from '../images/MotionLayer';
 import { BACKGROUND } from '../paint/scheduler';
-import { changedTextArea } from '../text/changedArea';
+import { changedLines } from '../text/changedLines';
 import { BANDS_IN, holds, type PageSource, type TiledLayer } from './PageSource';
 import { TILE_PIXELS, TilePlane } from './TilePlane';
 
@@ -61,8 +61,9 @@ export class PageTiles {
   revise({ before, after }: Revision<CanvasObject>): void {
     const { content, hidden, page } = this.source;
     this.motion.revise({ before, after });
-    const lines = before?.kind === 'text' && after?.kind === 'text' && changedTextArea(before, after, page);
-    if (lines) return this.invalidate(after, lines);
+    const lines = before?.kind === 'text' && after?.kind === 'text' && changedLines(before, after, page);
+    // The line that was typed in shows at once, as does a word that only wrapped. More lines follow in the background.
+    if (lines) return lines.forEach((area, at) => this.invalidate(after, area, !at || lines.length === 2));
     if (before && !hidden.has(before.id)) this.invalidate(before);
     if (!after || hidden.has(after.id)) return;
     let ops: readonly DrawOp[] | undefined;
@@ -105,8 +106,8 @@ export class PageTiles {
     for (const waiter of this.waiters.splice(0)) waiter();
   }
 
-  private invalidate(object: CanvasObject, area = boundsOf(object)): void {
-    for (const [, plane] of this.planesHolding(object)) plane.invalidate(area);
+  private invalidate(object: CanvasObject, area = boundsOf(object), isUrgent = false): void {
+    for (const [, plane] of this.planesHolding(object)) plane.invalidate(area, isUrgent);
   }
 
   private planes(): [TiledLayer, TilePlane][] {

@@ -4,10 +4,10 @@ import { intersection, union, type Rect } from '@/engine/geometry/rect';
 import type { Bitmap, Plane } from '../display/display';
 import type { Drawings } from '../paint/pageDrawings';
 import { pixelsCovering, pointsOf, Raster } from '../paint/Raster';
-import { BACKGROUND, schedulePaint, type Steps } from '../paint/scheduler';
+import { BACKGROUND, hurryPainting, schedulePaint, URGENT, type Steps } from '../paint/scheduler';
 
-/** How long changes to a tile that is out of sight gather before they are painted. */
-const GATHER_MS = 800;
+/** Changes to a tile that is out of sight gather until they pause, before they are painted. */
+const GATHER_MS = { pause: 800, most: 5000 };
 
 export interface TileOwner {
   readonly plane: Plane;
@@ -26,6 +26,11 @@ export class Tile {
   private raster?: Raster;
   private bitmap?: Bitmap;
   private dirty?: Rect;
+  /** Repainted ahead of all else, in any tile. */
+  private urgent?: Rect;
+  /** Until the urgent area is on show. */
+  private isUrgent = false;
+  private changedAt = 0;
   private additions: { drawing: () => readonly DrawOp[]; area: Rect }[] = [];
   private cancel?: () => void;
   private stopGathering?: () => void;
@@ -42,10 +47,20 @@ export class Tile {
     return this.cancel !== undefined;
   }
 
-  invalidate(rect: Rect): void {
+  private get isInSight(): boolean {
+    return this.owner.priorityOf(this) < BACKGROUND;
+  }
+
+  invalidate(rect: Rect, isUrgent: boolean): void {
     const area = this.areaOf(rect);
     if (!area) return;
-    this.dirty = union(this.dirty, area);
+    if (isUrgent && this.isInSight) {
+      this.urgent = union(this.urgent, area);
+      this.isUrgent = true;
+      hurryPainting();
+    } else {
+      this.dirty = union(this.dirty, area);
+    }
     this.schedule();
   }
 
@@ -73,7 +88,8 @@ export class Tile {
   }
 
   private schedule(): void {
-    const priorityOf = (): number => this.owner.priorityOf(this);
+    this.changedAt = performance.now();
+    const priorityOf = (): number => (this.isUrgent ? URGENT : this.owner.priorityOf(this));
     this.cancel ??= schedulePaint({
       get priority() {
         return priorityOf();
@@ -82,22 +98,33 @@ export class Tile {
     });
   }
 
-  private *catchUp(): Steps {
-    if (!this.isBlank && this.owner.priorityOf(this) >= BACKGROUND) {
-      yield new Promise<void>((resolve) => setTimeout((this.stopGathering = resolve), GATHER_MS));
+  private *gather(): Steps {
+    const latest = performance.now() + GATHER_MS.most;
+    while (!this.isBlank && !this.isInSight) {
+      const wait = Math.min(latest, this.changedAt + GATHER_MS.pause) - performance.now();
+      if (wait <= 0) return;
+      yield new Promise<void>((resolve) => setTimeout((this.stopGathering = resolve), wait));
     }
+  }
+
+  private *catchUp(): Steps {
+    yield* this.gather();
     try {
-      while (this.dirty || this.additions.length) {
+      for (;;) {
         // Additions go first: a repaint that starts later includes them, and must not be painted over again.
         const addition = this.additions.shift();
+        const area = this.urgent ?? this.dirty;
         if (addition) {
           yield* this.paint([addition.drawing()], addition.area, false);
-        } else if (this.dirty) {
-          const area = this.dirty;
-          this.dirty = undefined;
+        } else if (area) {
+          if (this.urgent) this.urgent = undefined;
+          else this.dirty = undefined;
           const drawings = this.owner.drawingsIn(pointsOf(area, this.owner.scale));
           if (drawings || this.raster) yield* this.paint(drawings ?? [], area, true);
-        }
+        } else return;
+        this.isUrgent = this.urgent !== undefined;
+        // Another tile may now be more urgent.
+        yield;
       }
     } finally {
       this.cancel = undefined;

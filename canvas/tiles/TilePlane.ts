@@ -67,8 +67,8 @@ export class TilePlane implements TileOwner {
     }
   }
 
-  invalidate(rect: Rect): void {
-    for (const tile of this.tiles.values()) tile.invalidate(rect);
+  invalidate(rect: Rect, isUrgent = false): void {
+    for (const tile of this.tiles.values()) tile.invalidate(rect, isUrgent);
   }
 
   addOnTop(drawing: () => readonly DrawOp[], rect: Rect): void {

@@ -7,7 +7,7 @@ import { labelOp } from '@/engine/text/textOp';
 import { anObject, aPage } from '@/testing/documents';
 import { aTextBox } from '@/testing/text';
 
-import { changedTextArea } from '../changedArea';
+import { changedLines } from '../changedLines';
 import { KeyField } from '../KeyField';
 import { positionText, typesetter } from '../typesetting';
 
@@ -80,7 +80,8 @@ test('a key repaints only its own word', async () => {
   const [before] = box.objects();
   box.select(24);
   box.type('x');
-  const area = changedTextArea(before, box.objects()[0], box.page);
+  const [area, ...others] = changedLines(before, box.objects()[0], box.page);
+  expect(others).toEqual([]);
   expect(area.minX).toBeGreaterThan(before.x + 30);
   expect(area.minY).toBeGreaterThan(before.y + 14);
   expect(area.maxY).toBeLessThan(before.y + before.h - 14);

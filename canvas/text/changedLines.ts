@@ -26,22 +26,21 @@ const looksAlike = (piece: Piece, other?: Piece): boolean =>
   piece.face.family === other.face.family &&
   hasFields(piece.format, other.format);
 
-/** Where `lines` draw something that `others` do not. */
-function areasOnlyIn(lines: readonly Line[], others: readonly Line[], reach: Rect): Rect[] {
-  return lines.flatMap((line, at) => {
-    const other: Line | undefined = others[at];
-    const between = (minX: number, maxX: number): Rect =>
-      inflate({ minX, maxX, minY: line.top, maxY: line.bottom }, line.size * TEXT_METRICS.overhang);
-    if (!other || !liesAlike(line, other)) return [between(reach.minX, reach.maxX)];
-    if (line.row === other.row) return [];
-    return line.row.pieces
-      .filter((piece, index) => !looksAlike(piece, other.row.pieces[index]))
-      .map((piece) => between(leftOf(line, piece), leftOf(line, piece) + widthIn(line, piece)));
-  });
+/** Where `line` draws something that `other` does not. */
+function areasOnlyIn(line: Line | undefined, other: Line | undefined, reach: Rect): Rect[] {
+  if (!line) return [];
+  const between = (minX: number, maxX: number): Rect =>
+    inflate({ minX, maxX, minY: line.top, maxY: line.bottom }, line.size * TEXT_METRICS.overhang);
+  if (!other || !liesAlike(line, other)) return [between(reach.minX, reach.maxX)];
+  if (line.row === other.row) return [];
+  const changed = line.row.pieces.filter((piece, index) => !looksAlike(piece, other.row.pieces[index]));
+  if (!changed.length) return [];
+  const last = changed[changed.length - 1];
+  return [between(leftOf(line, changed[0]), leftOf(line, last) + widthIn(line, last))];
 }
 
-/** The words in which two versions of a box differ, so that a key repaints only those. Nothing if it must all be repainted. */
-export function changedTextArea(before: TextObject, after: TextObject, page: Page): Rect | undefined {
+/** The words in which two versions of a box differ, as an area for each line. Nothing if it must all be repainted. */
+export function changedLines(before: TextObject, after: TextObject, page: Page): Rect[] | undefined {
   const { box } = after.payload;
   const isResized = before.w !== after.w || before.h !== after.h;
   const showsSize = box.fill !== null || box.border !== null || after.rotation !== 0;
@@ -52,9 +51,11 @@ export function changedTextArea(before: TextObject, after: TextObject, page: Pag
   // What was painted while fonts were loading is not what the same box gives now.
   if (old.loading || fresh.loading || !before.payload.fitted) return undefined;
   const reach = union(reachOf(before), reachOf(after));
-  const areas = [
-    ...areasOnlyIn(old.lines, fresh.lines, reach),
-    ...areasOnlyIn(fresh.lines, old.lines, reach),
-  ];
-  return areas.length ? mapRect(frameMatrix(after), areas.reduce<Rect>(union, areas[0])) : undefined;
+  const changed: Rect[] = [];
+  for (let at = 0; at < Math.max(old.lines.length, fresh.lines.length); at++) {
+    const [was, is] = [old.lines[at], fresh.lines[at]];
+    const areas = [...areasOnlyIn(was, is, reach), ...areasOnlyIn(is, was, reach)];
+    if (areas.length) changed.push(mapRect(frameMatrix(after), areas.reduce<Rect>(union, areas[0])));
+  }
+  return changed.length ? changed : undefined;
 }
