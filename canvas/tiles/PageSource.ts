@@ -34,9 +34,10 @@ export class PageSource {
 
   drawingsIn(layer: TiledLayer, rect: Rect, scale: number): Drawings | undefined {
     const { page, notebook } = this;
-    const objects = this.content
-      .within(rect)
-      .filter((object) => holds(layer, object) && !this.hidden.has(object.id));
+    const objects = this.content.within(
+      rect,
+      (object) => holds(layer, object) && !this.hidden.has(object.id),
+    );
     const backdrop = layer === 'ink' ? [] : [...backdropDrawings(page, notebook, rect)];
     // The display itself shows the sheet's colour, so bare paper needs no pixels.
     if (backdrop.length <= 1 && !objects.length) return undefined;

@@ -49,8 +49,9 @@ export class PageContent {
     return stacked([...this.entries.values()].filter(({ object }) => matches(object))) as Item[];
   }
 
-  within(rect: Rect): CanvasObject[] {
-    return stacked(this.index.search(rect));
+  within(rect: Rect, matches?: (object: CanvasObject) => boolean): CanvasObject[] {
+    const found = this.index.search(rect);
+    return stacked(matches ? found.filter(({ object }) => matches(object)) : found);
   }
 
   touchedBy(sweep: Sweep): CanvasObject[] {

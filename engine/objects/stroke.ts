@@ -1,5 +1,5 @@
 import type { DrawOp } from '../drawing/ops';
-import { LINE, polylinePath } from '../drawing/path';
+import { LINE, MOVE } from '../drawing/path';
 import { chain, IDENTITY, scaleOf, type Matrix } from '../geometry/matrix';
 import { inflate, rectAt } from '../geometry/rect';
 import { CenterLine } from '../ink/CenterLine';
@@ -19,6 +19,8 @@ export type StrokeObject = PlacedObject<'stroke', StrokePayload>;
 
 /** How far the curve can bulge past its points, as a share of the step between them. */
 const BULGE = 0.3;
+/** In pixels: points that lie closer than this add nothing to a small picture. */
+const SMALL_STEP = 1.5;
 
 /** A stroke keeps no rotation of its own: its points, and its nib with them, are turned instead. */
 function transform(stroke: StrokeObject, matrix: Matrix): StrokeObject {
@@ -51,6 +53,20 @@ function longestStep(points: Float32Array): number {
     if (step > longest) longest = step;
   }
   return longest;
+}
+
+/** Straight lines through points that lie at least `step` apart, and on to the last. */
+function coarsePath({ x, y, payload: { points } }: StrokeObject, step: number): number[] {
+  const last = points.length - STRIDE;
+  const path = [MOVE, x + points[X], y + points[Y]];
+  for (let at = STRIDE, kept = 0; at < last; at += STRIDE) {
+    const [dx, dy] = [points[at + X] - points[kept + X], points[at + Y] - points[kept + Y]];
+    if (dx * dx + dy * dy < step * step) continue;
+    path.push(LINE, x + points[at + X], y + points[at + Y]);
+    kept = at;
+  }
+  path.push(LINE, x + points[last + X], y + points[last + Y]);
+  return path;
 }
 
 export function strokeDrawing(stroke: Body<StrokePayload>, page: Pick<Page, 'paperColor'>): DrawOp[] {
@@ -95,12 +111,10 @@ export const strokeKind: ObjectKind<StrokeObject> = {
   drawSmall(stroke, page, scale) {
     const { payload } = stroke;
     if (payload.width * scale > 1 || payload.dash !== 'solid') return undefined;
-    const path = polylinePath(positionsOf(payload.points, stroke));
-    path.push(LINE, path[path.length - 2], path[path.length - 1]);
     return [
       {
         type: 'line',
-        path,
+        path: coarsePath(stroke, SMALL_STEP / scale),
         width: payload.width,
         color: colorOn(page, payload.color),
         ...tintOn(page, payload),
