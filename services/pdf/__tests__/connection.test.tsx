@@ -5,7 +5,7 @@ import { connect, PdfHostView } from '../connection';
 const mockViews = [];
 
 jest.mock('../host/PdfWebView', () => {
-  const { useState } = require('react');
+  const { useState } = jest.requireActual('react');
   return function PdfWebView(props) {
     useState(() => mockViews.push(props));
     return null;
