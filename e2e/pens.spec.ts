@@ -1,5 +1,6 @@
 import { choose, closeSheet, control, createNotebook, expect, press, reopen, test } from './support/app';
-import { expectInk, expectNoInk, inkIn } from './support/pixels';
+import { notebookFile, openFile, strokeJson } from './support/files';
+import { expectInk, expectNoInk, inkIn, pixelsOf } from './support/pixels';
 import { draw, line, onPage, pointer } from './support/pointers';
 
 const band = (y, from = 100, width = 200) => [from, y - 14, width, 28];
@@ -135,4 +136,26 @@ test('both erasers, their switches, the eraser end and Clear page', async ({ pag
   await expectNoInk(page, [0, 0, 500, 400]);
   await press(page, 'Undo');
   for (const y of [160, 280]) await expectInk(page, band(y));
+});
+
+test('on a crowded page, strokes of any pen and direction leave no hole where they cross', async ({
+  page,
+}) => {
+  const styles = ['ballpoint', 'fountain', 'brush'];
+  const centres = Array.from({ length: 120 }, (_, at) => [
+    30 + (at % 12) * 25,
+    30 + Math.floor(at / 12) * 25,
+  ]);
+  const crosses = centres.flatMap(([x, y], at) =>
+    [at, at * 2.3 + 1].map((angle, arm) => {
+      const [dx, dy] = [9 * Math.cos(angle), 9 * Math.sin(angle)];
+      const style = styles[(arm ? at : Math.floor(at / 3)) % 3];
+      return strokeJson(line([x - dx, y - dy], [x + dx, y + dy], 6), { style, width: 10 });
+    }),
+  );
+  await openFile(page, await notebookFile([crosses]));
+  await expectInk(page, [20, 20, 300, 250]);
+  const { data, width } = await pixelsOf(page, [0, 0, 320, 270]);
+  const pixel = (points) => Math.round((points * width) / 320);
+  expect(centres.filter(([x, y]) => data[4 * (pixel(y) * width + pixel(x))] > 60)).toEqual([]);
 });

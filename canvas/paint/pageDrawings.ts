@@ -1,5 +1,6 @@
 import type { PageContent } from '@/engine/document/PageContent';
 import { drawingBounds } from '@/engine/drawing/bounds';
+import { InkJoiner } from '@/engine/drawing/InkJoiner';
 import type { DrawOp } from '@/engine/drawing/ops';
 import { overlaps, type Rect } from '@/engine/geometry/rect';
 import type { Notebook } from '@/engine/model/notebook';
@@ -11,11 +12,18 @@ import { backdropOf } from '@/engine/paper/backdrop';
 /** Drawings from the bottom up. Each is worked out only when its turn comes. */
 export type Drawings = Iterable<readonly DrawOp[]>;
 
+/** Fewer objects are painted one by one, so that their soft edges come out exactly as when they were written. */
+const CROWD = 200;
+
 /** With `smallScale`, in pixels a point, detail that would not show at that size is left out. */
 export function* objectDrawings(objects: readonly CanvasObject[], page: Page, smallScale?: number): Drawings {
+  const joiner = new InkJoiner();
   for (const object of objects) {
-    yield (smallScale && kindOf(object).drawSmall?.(object, page, smallScale)) || drawingOf(object, page);
+    const ops =
+      (smallScale && kindOf(object).drawSmall?.(object, page, smallScale)) || drawingOf(object, page);
+    yield object.kind === 'stroke' && objects.length > CROWD ? joiner.add(ops) : [...joiner.flush(), ...ops];
   }
+  yield joiner.flush();
 }
 
 export function* backdropDrawings(page: Page, notebook: Notebook, rect: Rect): Drawings {

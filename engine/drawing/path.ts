@@ -12,7 +12,7 @@ export const CLOSE = 5;
 export const OPERAND_COUNT: readonly number[] = [2, 2, 4, 5, 6, 0];
 
 /** Verbs and their coordinates in one flat list, such as `[MOVE, 0, 0, LINE, 10, 0, CLOSE]`. Fills are non-zero. */
-export type Path = readonly number[] | Float32Array;
+export type Path = readonly number[];
 
 export function polylinePath(points: readonly Point[]): number[] {
   const path: number[] = [];

@@ -15,12 +15,11 @@ export function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-/** A message as JSON. Bytes come back as bytes, and a path's floats as a plain list. */
+/** A message as JSON. Bytes come back as bytes. */
 export const toText = (message: unknown): string =>
-  JSON.stringify(message, (_, value: unknown) => {
-    if (value instanceof Uint8Array) return { $bytes: toBase64(value) };
-    return value instanceof Float32Array ? Array.from(value) : value;
-  });
+  JSON.stringify(message, (_, value: unknown) =>
+    value instanceof Uint8Array ? { $bytes: toBase64(value) } : value,
+  );
 
 export const fromText = <Message>(text: string): Message =>
   JSON.parse(text, (_, value: { $bytes?: string } | null) =>
