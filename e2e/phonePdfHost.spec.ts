@@ -85,7 +85,7 @@ test("the phone's PDF host reads, renders and exports through messages alone", a
   const picture = new PNG({ width: 1, height: 1 });
   picture.data.set([255, 0, 0, 255]);
   const ops = [
-    { type: 'line', path: Float32Array.of(0, 10, 300, 1, 60, 300), color: '#0000FF', width: 4 },
+    { type: 'line', path: [0, 10, 300, 1, 60, 300], color: '#0000FF', width: 4 },
     {
       type: 'image',
       uri: tempFile('red.png', PNG.sync.write(picture)),
