@@ -5,8 +5,9 @@ import { heightOf, widthOf, type Rect } from '@/engine/geometry/rect';
 import type { Raster } from '../paint/Raster';
 import type { Bitmap } from './display';
 
-/** A bitmap that changes twice within this time is likely to go on changing. */
-const BUSY_MS = 1000;
+/** Changes this close come from typing or erasing. Pen strokes end further apart, and a live tile would slow the next. */
+const BUSY_MS = 250;
+const CALM_MS = 1000;
 
 interface CanvasBitmap extends Bitmap {
   readonly element: HTMLCanvasElement;
@@ -88,14 +89,14 @@ export function domBitmap(plane: HTMLElement, raster: Raster, startsLive: boolea
     old.remove();
   }
   function restIfCalm(): void {
-    watch = performance.now() - refreshedAt < BUSY_MS ? setTimeout(restIfCalm, BUSY_MS) : undefined;
+    watch = performance.now() - refreshedAt < CALM_MS ? setTimeout(restIfCalm, CALM_MS) : undefined;
     if (!watch) setLive(false);
   }
   return {
     refresh(area) {
       const now = performance.now();
       if (!isLive && now - refreshedAt < BUSY_MS) setLive(true);
-      if (isLive) watch ??= setTimeout(restIfCalm, BUSY_MS);
+      if (isLive) watch ??= setTimeout(restIfCalm, CALM_MS);
       refreshedAt = now;
       shown.refresh(area);
     },
