@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { IconButton } from './IconButton';
 import { currentNotice } from './notices';
 import { Row } from './Row';
 import { Typography } from './Typography';
+import { useDepthIn } from './useDepthIn';
 
 // A sheet is a window of its own and covers the app's bar, so each has one, and only the newest shows the notice.
 const bars = new Watched<readonly string[]>([]);
@@ -24,16 +25,11 @@ const dismiss = (): void => currentNotice.set(undefined);
 export function NoticeBar({ atTop = false }: { readonly atTop?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const id = useId();
   const clearance = useTabBarClearance();
   const { top } = useSafeAreaInsets();
-  const isNewest = useWatched(bars).at(-1) === id;
+  const isNewest = useDepthIn(bars) === 0;
   const notice = useWatched(currentNotice);
 
-  useEffect(() => {
-    bars.set([...bars.get(), id]);
-    return () => bars.set(bars.get().filter((other) => other !== id));
-  }, [id]);
   useEffect(() => {
     if (notice && isNewest) AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice, isNewest]);

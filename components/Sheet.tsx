@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { Watched } from '@/engine/events';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
@@ -13,7 +14,7 @@ import { NoticeBar } from './NoticeBar';
 import { Row } from './Row';
 import { TRANSITION } from './transition';
 import { Typography } from './Typography';
-import { useIsCovered } from './useIsCovered';
+import { useDepthIn } from './useDepthIn';
 
 export interface Closable {
   readonly onClose: () => void;
@@ -34,11 +35,13 @@ const TALL = { lowWindow: ['94%'], highWindow: ['78%'] };
 const HIGH_WINDOW = 1000;
 const STICKY_HEADER = [0];
 
+const openSheets = new Watched<readonly string[]>([]);
+
 /** A bottom sheet, open for as long as it is rendered. The Modal gives it focus, Escape and Android's back button. */
 export function Sheet({ title, tall = false, pinned, clear, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCovered = useIsCovered();
+  const isCovered = useDepthIn(openSheets) > 0;
   const insets = useSafeAreaInsets();
   const tallPoints = useWindowDimensions().height < HIGH_WINDOW ? TALL.lowWindow : TALL.highWindow;
   const padding = { paddingBottom: insets.bottom + SPACE.lg };
